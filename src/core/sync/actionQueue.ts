@@ -1,0 +1,108 @@
+import { sortBy } from 'es-toolkit';
+
+import type {
+  ActionNotice,
+  PendingAction,
+  RefusalNotice,
+} from '../../models/pendingAction';
+import {
+  CorruptRecordError,
+  type Vault,
+  type VaultRecords,
+} from '../vault/vault';
+
+const KEY_PREFIX = 'action/';
+
+interface PendingRecord {
+  type: 'pending';
+  action: PendingAction;
+  /** Lets a restart load the message's bucket before the first screen. */
+  bucketId?: number;
+}
+
+/** New records by action id; null deletes the record. */
+export type QueueUpdate = ReadonlyMap<
+  string,
+  PendingRecord | RefusalNotice | null
+>;
+
+export function getQueueRecords(update: QueueUpdate): VaultRecords {
+  return Object.fromEntries(
+    [...update].map(([id, record]) => [KEY_PREFIX + id, record]),
+  );
+}
+
+/**
+ * Pending actions and the notices that replace refused ones. Each is a vault
+ * record of its own, so that a corrupt row affects a single action.
+ */
+export class ActionQueue {
+  actions: readonly PendingAction[] = [];
+  notices: readonly ActionNotice[] = [];
+  private readonly records = new Map<string, PendingRecord | ActionNotice>();
+
+  constructor(private readonly vault: Vault) {}
+
+  async load(): Promise<void> {
+    for (const key of await this.vault.listKeys(KEY_PREFIX)) {
+      const id = key.slice(KEY_PREFIX.length);
+      const record = await this.readRecord(id);
+      if (record) {
+        this.records.set(id, record);
+      }
+    }
+    this.rebuildLists();
+  }
+
+  getBucketIds(): Set<number> {
+    return new Set(
+      this.getPendingRecords().flatMap(record => record.bucketId ?? []),
+    );
+  }
+
+  /** Call after `getQueueRecords(update)` is written. */
+  applyUpdate(update: QueueUpdate): void {
+    if (update.size === 0) {
+      return;
+    }
+    for (const [id, record] of update) {
+      if (record) {
+        this.records.set(id, record);
+      } else {
+        this.records.delete(id);
+      }
+    }
+    this.rebuildLists();
+  }
+
+  private async readRecord(
+    id: string,
+  ): Promise<PendingRecord | ActionNotice | null> {
+    try {
+      return await this.vault.read<PendingRecord | RefusalNotice>(
+        KEY_PREFIX + id,
+      );
+    } catch (error) {
+      if (error instanceof CorruptRecordError) {
+        return { type: 'corrupt', id };
+      }
+      throw error;
+    }
+  }
+
+  private getPendingRecords(): PendingRecord[] {
+    return [...this.records.values()].filter(
+      record => record.type === 'pending',
+    );
+  }
+
+  private rebuildLists(): void {
+    this.actions = sortBy(
+      this.getPendingRecords().map(record => record.action),
+      ['sequenceNumber'],
+    );
+    this.notices = [...this.records.values()].filter(
+      record => record.type !== 'pending',
+    );
+  }
+}

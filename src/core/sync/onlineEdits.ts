@@ -1,0 +1,128 @@
+import {
+  type Folder,
+  type Message,
+  messageSummarySchema,
+  type SendRequest,
+} from '@siegelpost/contract';
+import { noop } from 'es-toolkit';
+
+import { hasErrorCode } from '../api/errors';
+import type { MailApi } from '../api/mailApi';
+import type { MailStore } from './mailStore';
+import type { MessageContents } from './messageContents';
+import { adjustUnreadCounts, createMessageChanges } from './messageIndex';
+import type { SyncLoop } from './syncLoop';
+
+/**
+ * The writes that need a connection. Each rejects only if the request fails:
+ * the backend has the result, so a failed cache write is left to the next sync.
+ */
+export class OnlineEdits {
+  constructor(
+    private readonly api: MailApi,
+    private readonly store: MailStore,
+    private readonly loop: SyncLoop,
+    private readonly contents: MessageContents,
+  ) {}
+
+  createFolder(name: string, parentId: string | null): Promise<Folder> {
+    return this.runEdit(async () => {
+      const folder = await this.api.createFolder(name, parentId);
+      await this.updateFolders(folders => [...folders, folder]);
+      return folder;
+    });
+  }
+
+  renameFolder(folderId: string, name: string): Promise<void> {
+    return this.runEdit(async () => {
+      const renamed = await this.api.renameFolder(folderId, name);
+      await this.updateFolders(folders =>
+        folders.map(folder =>
+          folder.id === folderId ? { ...folder, name: renamed.name } : folder,
+        ),
+      );
+    });
+  }
+
+  deleteFolder(folderId: string): Promise<void> {
+    return this.runEdit(async () => {
+      await this.api.deleteFolder(folderId).catch((error: unknown) => {
+        if (!hasErrorCode(error, 'folder_missing')) {
+          throw error;
+        }
+      });
+      await this.updateFolders(folders =>
+        folders.filter(folder => folder.id !== folderId),
+      );
+    });
+  }
+
+  /** Deletes permanently, in order, and stops at the first failure. */
+  async deleteMessages(messageIds: readonly string[]): Promise<void> {
+    await this.runEdit(async () => {
+      for (const messageId of messageIds) {
+        await this.deleteMessage(messageId);
+      }
+    });
+  }
+
+  /** Resolves once the sender's copy is readable from the cache. */
+  async sendMessage(request: SendRequest): Promise<Message> {
+    const { cursor } = this.store.getSnapshot().checkpoint;
+    const message = await this.api.sendMessage(request);
+    const summary = messageSummarySchema.parse(message);
+    await this.store
+      .commit(({ checkpoint, messages }) =>
+        // After a newer cursor or row, this response may already be outdated.
+        checkpoint.cursor === cursor && !messages.byId.has(message.id)
+          ? { messages: createMessageChanges([summary]) }
+          : null,
+      )
+      .catch(noop);
+    await this.contents.saveContent(message).catch(noop);
+    const refresh = this.loop.refresh();
+    if (!this.store.getSnapshot().messages.byId.has(message.id)) {
+      await refresh;
+    }
+    return message;
+  }
+
+  private async deleteMessage(messageId: string): Promise<void> {
+    await this.api.deleteMessage(messageId).catch((error: unknown) => {
+      if (!hasErrorCode(error, 'message_missing')) {
+        throw error;
+      }
+    });
+    const changes = createMessageChanges([], [messageId]);
+    await this.store
+      .commit(({ checkpoint, messages }) => ({
+        checkpoint: {
+          folders: adjustUnreadCounts(checkpoint.folders, messages, changes),
+        },
+        messages: changes,
+      }))
+      .catch(noop);
+  }
+
+  private updateFolders(
+    update: (folders: readonly Folder[]) => Folder[],
+  ): Promise<void> {
+    return this.store
+      .commit(({ checkpoint }) => ({
+        checkpoint: { folders: update(checkpoint.folders) },
+      }))
+      .catch(noop);
+  }
+
+  private async runEdit<Result>(edit: () => Promise<Result>): Promise<Result> {
+    // The user decided on a view that includes the pending actions.
+    if (this.store.getSnapshot().actions.length > 0) {
+      await this.loop.refresh();
+    }
+    try {
+      return await this.loop.runExclusive(edit);
+    } finally {
+      this.loop.requestRun();
+    }
+  }
+}

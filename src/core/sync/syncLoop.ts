@@ -1,0 +1,248 @@
+import type { CancelTimer } from '../../device/clock';
+import type { SyncFailure } from '../../models/mail';
+import type { PendingAction } from '../../models/pendingAction';
+import { AuthenticationError } from '../api/errors';
+import type { MailboxContext } from '../mailbox/mailboxContext';
+import { CancelledError } from '../state/cancellation';
+import { SerialQueue } from '../state/serialQueue';
+import { SnapshotPublisher } from '../state/snapshotPublisher';
+import type { MailStore } from './mailStore';
+import { replayAction } from './replayAction';
+import {
+  getRetryDelayMs,
+  getSyncFailure,
+  SYNC_INTERVAL_MS,
+} from './syncFailure';
+import {
+  fetchChanges,
+  initializeCache,
+  loadNextPages,
+  type StepContext,
+} from './syncSteps';
+
+interface FailedReplay {
+  actionId: string;
+  failure: SyncFailure;
+  failureCount: number;
+}
+
+export interface SyncStatus {
+  failedReplay: FailedReplay | null;
+  syncFailure: SyncFailure | null;
+  lastSyncAt: string | null;
+  /** Increases whenever a run ends with nothing left to fetch. */
+  completedRunCount: number;
+}
+
+/**
+ * The only writer of the backend's state into the store. It takes one step at
+ * a time, so that an older response never overwrites a newer one.
+ */
+export class SyncLoop extends SnapshotPublisher<SyncStatus> {
+  private readonly steps = new SerialQueue();
+  private stepController = new AbortController();
+  private isStarted = false;
+  private isRunning = false;
+  private needsChanges = false;
+  private failedRunCount = 0;
+  /** Monotonic time before which the failed action is not replayed. */
+  private nextReplayTime = 0;
+  private cancelTimer: CancelTimer | null = null;
+  private refreshResolvers: (() => void)[] = [];
+
+  constructor(
+    private readonly context: MailboxContext,
+    private readonly store: MailStore,
+  ) {
+    super({
+      failedReplay: null,
+      syncFailure: null,
+      lastSyncAt: null,
+      completedRunCount: 0,
+    });
+  }
+
+  start(): void {
+    this.isStarted = true;
+    void this.refresh();
+  }
+
+  /** Lets the current run finish, so that a last answer still leaves. */
+  stop(): void {
+    this.isStarted = false;
+    this.cancelTimer?.();
+  }
+
+  /** Skips the back-off. Resolves once changes are fetched or the run fails. */
+  refresh(): Promise<void> {
+    this.nextReplayTime = 0;
+    return new Promise(resolve => {
+      this.refreshResolvers.push(resolve);
+      this.requestRun();
+    });
+  }
+
+  requestRun(): void {
+    this.needsChanges = true;
+    if (!this.isRunning) {
+      void this.run();
+    }
+  }
+
+  /** Runs `task` between two steps. */
+  runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.steps.run(task);
+  }
+
+  /** Cancels the current step's requests, then runs `task`. */
+  async interrupt(task: () => Promise<void>): Promise<void> {
+    this.stepController.abort();
+    try {
+      await this.runExclusive(task);
+    } finally {
+      if (this.isStarted) {
+        this.requestRun();
+      }
+    }
+  }
+
+  private async run(): Promise<void> {
+    this.isRunning = true;
+    this.cancelTimer?.();
+    let delayMs: number;
+    try {
+      while (
+        (await this.steps.run(() => this.runStep())) ||
+        this.needsChanges
+      ) {
+        this.failedRunCount = 0;
+      }
+      delayMs = this.getIdleDelayMs();
+      const completedRunCount = this.getSnapshot().completedRunCount + 1;
+      this.isRunning = false;
+      this.publish({ syncFailure: null, completedRunCount });
+    } catch (error) {
+      this.isRunning = false;
+      delayMs = this.recordRunFailure(error);
+    }
+    if (this.isStarted && !this.isRunning) {
+      const { clock } = this.context.services;
+      this.cancelTimer = clock.startTimer(() => this.requestRun(), delayMs);
+    }
+  }
+
+  /** Resolves with false if there was nothing to do. */
+  private async runStep(): Promise<boolean> {
+    this.stepController = new AbortController();
+    const step: StepContext = {
+      api: this.context.mailApi,
+      store: this.store,
+      signal: this.stepController.signal,
+    };
+    const { cursor, pageCursors } = this.store.getSnapshot().checkpoint;
+    const dueAction = this.getDueAction();
+    if (cursor !== null && dueAction) {
+      await this.replay(step, dueAction);
+    } else if (cursor === null || this.needsChanges) {
+      await this.catchUp(step, cursor);
+    } else if (Object.keys(pageCursors).length > 0) {
+      await loadNextPages(step);
+    } else {
+      return false;
+    }
+    return true;
+  }
+
+  private async catchUp(
+    step: StepContext,
+    cursor: string | null,
+  ): Promise<void> {
+    const { serverClock } = this.context;
+    const lastSyncAt = new Date(serverClock.getTime()).toISOString();
+    // Cleared first: a request during the fetch needs another fetch.
+    this.needsChanges = false;
+    if (cursor === null) {
+      await initializeCache(step);
+    } else if (await fetchChanges(step, cursor, lastSyncAt)) {
+      this.needsChanges = true;
+      return;
+    }
+    this.publish({ lastSyncAt, syncFailure: null });
+    if (!this.hasPendingRefreshWork()) {
+      this.resolveRefreshes();
+    }
+  }
+
+  private async replay(
+    step: StepContext,
+    action: PendingAction,
+  ): Promise<void> {
+    this.needsChanges = true;
+    try {
+      await replayAction(step, action);
+    } catch (error) {
+      if (
+        error instanceof CancelledError ||
+        error instanceof AuthenticationError
+      ) {
+        throw error;
+      }
+      // The run goes on, so that new mail arrives while the action waits.
+      const failureCount = (this.getFailedReplay()?.failureCount ?? 0) + 1;
+      this.nextReplayTime =
+        this.context.services.clock.getMonotonicTime() +
+        getRetryDelayMs(error, failureCount);
+      const failure = getSyncFailure(error);
+      this.publish({
+        failedReplay: { actionId: action.id, failure, failureCount },
+      });
+    }
+  }
+
+  /** The last failure of the action at the head of the queue. */
+  getFailedReplay(): FailedReplay | null {
+    const { failedReplay } = this.getSnapshot();
+    const [nextAction] = this.store.getSnapshot().actions;
+    return failedReplay?.actionId === nextAction?.id ? failedReplay : null;
+  }
+
+  private getDueAction(): PendingAction | undefined {
+    // Without a connection no attempt is made, so an answer stays untried.
+    const { connectivity, services } = this.context;
+    const isDisconnected =
+      !services.network.isConnected() && connectivity.getSnapshot().isOffline;
+    const canReplay = !isDisconnected && this.getReplayDelayMs() <= 0;
+    return canReplay ? this.store.getSnapshot().actions[0] : undefined;
+  }
+
+  private hasPendingRefreshWork(): boolean {
+    return this.needsChanges || this.getDueAction() !== undefined;
+  }
+
+  private getReplayDelayMs(): number {
+    return this.getFailedReplay()
+      ? this.nextReplayTime - this.context.services.clock.getMonotonicTime()
+      : 0;
+  }
+
+  private getIdleDelayMs(): number {
+    const replayDelayMs = this.getReplayDelayMs();
+    return replayDelayMs > 0
+      ? Math.min(replayDelayMs, SYNC_INTERVAL_MS)
+      : SYNC_INTERVAL_MS;
+  }
+
+  /** Returns the delay before the next run. */
+  private recordRunFailure(error: unknown): number {
+    if (!(error instanceof CancelledError)) {
+      this.failedRunCount++;
+      this.publish({ syncFailure: getSyncFailure(error) });
+    }
+    this.resolveRefreshes();
+    return getRetryDelayMs(error, this.failedRunCount);
+  }
+
+  private resolveRefreshes(): void {
+    this.refreshResolvers.splice(0).forEach(resolve => resolve());
+  }
+}

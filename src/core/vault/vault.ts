@@ -1,0 +1,200 @@
+import { chunk, noop, range, sumBy } from 'es-toolkit';
+
+import type { Services } from '../../device/services';
+import { CancelledError } from '../state/cancellation';
+import { SerialQueue } from '../state/serialQueue';
+import { type CryptoServices, sealBytes, unsealBytes } from './sealedBytes';
+
+const FORMAT_VERSION = 1;
+const HEADER_PATTERN = new RegExp(`^${FORMAT_VERSION}:(\\d{1,3}):`);
+/** Android cannot read back a row of about 2 MB. */
+const MAX_PART_LENGTH = 900_000;
+const PART_SEPARATOR = '#';
+/** Marks a deleted row, so that one transaction can both write and delete. */
+const TOMBSTONE = '';
+const SIZE_BATCH_ROW_COUNT = 100;
+
+export class CorruptRecordError extends Error {
+  override readonly name = 'CorruptRecordError';
+
+  constructor(key: string) {
+    super(`Vault record cannot be decrypted: key=${key}`);
+  }
+}
+
+/** JSON values by key; null deletes the record. */
+export type VaultRecords = Record<string, object | null>;
+
+type VaultServices = CryptoServices & Pick<Services, 'keyValueStore'>;
+
+export function getVaultRowPrefix(accountId: string): string {
+  return `mailbox/${accountId}/`;
+}
+
+function getPartRowKey(rowKey: string, partIndex: number): string {
+  return partIndex === 0 ? rowKey : `${rowKey}${PART_SEPARATOR}${partIndex}`;
+}
+
+/**
+ * One mailbox's sealed JSON records, of any size. Keys are stored in the clear,
+ * so they must hold only ids. Operations take effect in call order.
+ */
+export class Vault {
+  private readonly queue = new SerialQueue();
+  private readonly rowPrefix: string;
+  private rowKeys: Set<string> | null = null;
+  private isClosed = false;
+
+  constructor(
+    private readonly services: VaultServices,
+    accountId: string,
+    private readonly dataKey: Uint8Array,
+  ) {
+    this.rowPrefix = getVaultRowPrefix(accountId);
+  }
+
+  /** Resolves with null if absent; rejects with `CorruptRecordError`. */
+  read<Value extends object>(key: string): Promise<Value | null> {
+    return this.queue.run(async () => {
+      const base64 = await this.readParts(key);
+      if (base64 === null) {
+        return null;
+      }
+      const { encoding } = this.services;
+      try {
+        const json = await unsealBytes(this.services, {
+          key: this.dataKey,
+          context: this.rowPrefix + key,
+          data: encoding.decodeBase64(base64),
+        });
+        return JSON.parse(encoding.decodeUtf8(json)) as Value;
+      } catch {
+        throw new CorruptRecordError(key);
+      }
+    });
+  }
+
+  /** Writes and deletes all records in one transaction. */
+  write(records: VaultRecords): Promise<void> {
+    return this.queue.run(async () => {
+      if (this.isClosed) {
+        throw new CancelledError();
+      }
+      const rowKeys = await this.loadRowKeys();
+      const rows: Record<string, string> = {};
+      for (const [key, value] of Object.entries(records)) {
+        const rowKey = this.rowPrefix + key;
+        for (let i = 0; rowKeys.has(getPartRowKey(rowKey, i)); i++) {
+          rows[getPartRowKey(rowKey, i)] = TOMBSTONE;
+        }
+        const parts = value ? await this.sealParts(rowKey, value) : [];
+        parts.forEach((part, i) => (rows[getPartRowKey(rowKey, i)] = part));
+      }
+      await this.writeRows(rows, rowKeys);
+    });
+  }
+
+  /** Can include a deleted key, for which `read` resolves with null. */
+  listKeys(keyPrefix: string): Promise<string[]> {
+    return this.queue.run(async () =>
+      (await this.listRowKeys(keyPrefix))
+        .filter(rowKey => !rowKey.includes(PART_SEPARATOR))
+        .map(rowKey => rowKey.slice(this.rowPrefix.length)),
+    );
+  }
+
+  /** The records that delete every key under `keyPrefix` when written. */
+  async listDeletions(keyPrefix: string): Promise<VaultRecords> {
+    const keys = await this.listKeys(keyPrefix);
+    return Object.fromEntries(keys.map(key => [key, null]));
+  }
+
+  async getSizeBytes(keyPrefix: string): Promise<number> {
+    const rowKeys = await this.queue.run(() => this.listRowKeys(keyPrefix));
+    let sizeBytes = 0;
+    for (const batch of chunk(rowKeys, SIZE_BATCH_ROW_COUNT)) {
+      const rows = await this.services.keyValueStore.getMany(batch);
+      sizeBytes += sumBy(Object.values(rows), row => row?.length ?? 0);
+    }
+    return sizeBytes;
+  }
+
+  /** Finishes earlier writes and refuses later ones. */
+  close(): Promise<void> {
+    return this.queue.run(() => {
+      this.isClosed = true;
+      return Promise.resolve();
+    });
+  }
+
+  private async loadRowKeys(): Promise<Set<string>> {
+    this.rowKeys ??= new Set(await this.services.keyValueStore.getAllKeys());
+    return this.rowKeys;
+  }
+
+  private async listRowKeys(keyPrefix: string): Promise<string[]> {
+    const prefix = this.rowPrefix + keyPrefix;
+    return [...(await this.loadRowKeys())].filter(rowKey =>
+      rowKey.startsWith(prefix),
+    );
+  }
+
+  private async readParts(key: string): Promise<string | null> {
+    const { keyValueStore } = this.services;
+    const rowKey = this.rowPrefix + key;
+    const firstRow = (await keyValueStore.getMany([rowKey]))[rowKey];
+    if (!firstRow) {
+      return null;
+    }
+    const header = HEADER_PATTERN.exec(firstRow);
+    if (!header) {
+      throw new CorruptRecordError(key);
+    }
+    const firstPart = firstRow.slice(header[0].length);
+    const otherKeys = range(1, Number(header[1])).map(partIndex =>
+      getPartRowKey(rowKey, partIndex),
+    );
+    if (otherKeys.length === 0) {
+      return firstPart;
+    }
+    const otherRows = await keyValueStore.getMany(otherKeys);
+    return firstPart + otherKeys.map(otherKey => otherRows[otherKey]).join('');
+  }
+
+  private async sealParts(rowKey: string, value: object): Promise<string[]> {
+    const { encoding } = this.services;
+    const base64 = encoding.encodeBase64(
+      await sealBytes(this.services, {
+        key: this.dataKey,
+        context: rowKey,
+        data: encoding.encodeUtf8(JSON.stringify(value)),
+      }),
+    );
+    const offsets = range(0, base64.length, MAX_PART_LENGTH);
+    const header = `${FORMAT_VERSION}:${offsets.length}:`;
+    return offsets.map(
+      offset =>
+        (offset === 0 ? header : '') +
+        base64.slice(offset, offset + MAX_PART_LENGTH),
+    );
+  }
+
+  private async writeRows(
+    rows: Record<string, string>,
+    rowKeys: Set<string>,
+  ): Promise<void> {
+    const { keyValueStore } = this.services;
+    const writtenKeys = Object.keys(rows);
+    if (writtenKeys.length === 0) {
+      return;
+    }
+    await keyValueStore.setMany(rows);
+    const deletedKeys = writtenKeys.filter(key => rows[key] === TOMBSTONE);
+    writtenKeys.forEach(key => rowKeys.add(key));
+    deletedKeys.forEach(key => rowKeys.delete(key));
+    if (deletedKeys.length > 0) {
+      // The transaction is committed; a remaining tombstone reads as absent.
+      await keyValueStore.removeMany(deletedKeys).catch(noop);
+    }
+  }
+}

@@ -1,0 +1,100 @@
+import type { MessageMove } from '../core/sync/mailActions';
+import { INITIAL_MAIL_STATE } from '../core/sync/mailSync';
+import type { MailMessage, MailState } from '../models/mail';
+import { selectIsOffline } from './connection';
+import type { RootState } from './rootReducer';
+import { createMailboxSlice } from './snapshotSlice';
+import { createMailboxThunk } from './thunks';
+
+const NO_MESSAGES: readonly MailMessage[] = [];
+
+export const mailSlice = createMailboxSlice<MailState>('mail');
+
+export function selectMail(state: RootState, accountId: string): MailState {
+  return state.mail[accountId] ?? INITIAL_MAIL_STATE;
+}
+
+export function selectMessage(
+  state: RootState,
+  accountId: string,
+  messageId: string,
+): MailMessage | undefined {
+  return selectMail(state, accountId).messages.byId.get(messageId);
+}
+
+export function selectFolderMessages(
+  state: RootState,
+  accountId: string,
+  folderId: string,
+): readonly MailMessage[] {
+  const { byFolderId } = selectMail(state, accountId).messages;
+  return byFolderId.get(folderId) ?? NO_MESSAGES;
+}
+
+/** False while pending actions are merely on their way to the backend. */
+export function selectIsQueueBlocked(
+  state: RootState,
+  accountId: string,
+): boolean {
+  const { actionFailure, syncFailure } = selectMail(state, accountId);
+  return (
+    selectIsOffline(state) || actionFailure !== null || syncFailure !== null
+  );
+}
+
+export const refreshMailbox = createMailboxThunk(({ sync }) => sync.refresh());
+
+export const loadMessageContent = createMailboxThunk(
+  ({ sync }, messageId: string) => sync.contents.loadContent(messageId),
+);
+
+export const moveMessages = createMailboxThunk(
+  ({ sync }, moves: readonly MessageMove[]) => sync.actions.moveMessages(moves),
+);
+
+export const trashMessages = createMailboxThunk(
+  ({ sync }, messageIds: readonly string[]) =>
+    sync.actions.trashMessages(messageIds),
+);
+
+export const markMessagesRead = createMailboxThunk(
+  ({ sync }, messageIds: readonly string[], read: boolean) =>
+    sync.actions.markMessagesRead(messageIds, read),
+);
+
+export const confirmReceipt = createMailboxThunk(
+  ({ sync }, messageId: string, receivedOn: string) =>
+    sync.actions.confirmReceipt(messageId, receivedOn),
+);
+
+export const rejectReceipt = createMailboxThunk(
+  ({ sync }, messageId: string, reason: string) =>
+    sync.actions.rejectReceipt(messageId, reason),
+);
+
+export const discardAction = createMailboxThunk(({ sync }, actionId: string) =>
+  sync.actions.discardAction(actionId),
+);
+
+export const dismissNotice = createMailboxThunk(({ sync }, noticeId: string) =>
+  sync.actions.dismissNotice(noticeId),
+);
+
+export const deleteMessages = createMailboxThunk(
+  ({ sync }, messageIds: readonly string[]) =>
+    sync.onlineEdits.deleteMessages(messageIds),
+);
+
+export const createFolder = createMailboxThunk(
+  ({ sync }, name: string, parentId: string | null) =>
+    sync.onlineEdits.createFolder(name, parentId),
+);
+
+export const renameFolder = createMailboxThunk(
+  ({ sync }, folderId: string, name: string) =>
+    sync.onlineEdits.renameFolder(folderId, name),
+);
+
+export const deleteFolder = createMailboxThunk(({ sync }, folderId: string) =>
+  sync.onlineEdits.deleteFolder(folderId),
+);
