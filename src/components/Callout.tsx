@@ -1,0 +1,73 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { Icon, type IconName } from '../styles/Icon';
+import { Text } from '../styles/Text';
+import { type Tone, TONES } from '../styles/tones';
+
+interface CalloutProps {
+  tone: Tone;
+  icon: IconName;
+  title?: string;
+  text?: string;
+  /** Makes the whole callout a button with a chevron. */
+  onPress?: () => void;
+  /** Announces the callout when it appears or its text changes. */
+  isAlert?: boolean;
+  /** Buttons under the text; not together with `onPress`. */
+  children?: ReactNode;
+  className?: string;
+}
+
+/** A tinted card for a warning, an error or a hint. */
+export function Callout({
+  tone,
+  icon,
+  title,
+  text,
+  onPress,
+  isAlert = false,
+  children,
+  className,
+}: CalloutProps): ReactNode {
+  useAnnouncement(isAlert ? [title, text].filter(Boolean).join('. ') : null);
+  const { background, color } = TONES[tone];
+  const classes = clsx('gap-3 rounded-2xl px-4 py-3', background, className);
+  const content = (
+    <View className="flex-row items-center gap-3">
+      <Icon name={icon} color={color} />
+      <View className="flex-1">
+        {title !== undefined && (
+          <Text weight="bold" color={color}>
+            {title}
+          </Text>
+        )}
+        {text !== undefined && (
+          <Text size={title ? 'xs' : 'sm'} color={color}>
+            {text}
+          </Text>
+        )}
+      </View>
+      {onPress && <Icon name="chevron-right" color={color} />}
+    </View>
+  );
+  if (onPress) {
+    return (
+      <Pressable
+        role="button"
+        onPress={() => onPress()}
+        className={clsx(classes, 'active:opacity-60')}
+      >
+        {content}
+      </Pressable>
+    );
+  }
+  return (
+    <View role={isAlert ? 'alert' : undefined} className={classes}>
+      {content}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,104 @@
+import { once } from 'es-toolkit';
+import {
+  createContext,
+  type ReactNode,
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { useBackHandler } from '../../hooks/useBackHandler';
+import { SHEET_ANIMATION_MS, SheetFrame } from './SheetFrame';
+
+type RenderSheet<Result> = (close: (result?: Result) => void) => ReactNode;
+
+export interface SheetController {
+  /** Resolves with the argument of `close`, or undefined if dismissed. */
+  showSheet: <Result = void>(
+    renderSheet: RenderSheet<Result>,
+  ) => Promise<Result | undefined>;
+  dismissAllSheets: () => void;
+}
+
+interface SheetEntry {
+  id: number;
+  content: ReactNode;
+  isOpen: boolean;
+  dismiss: () => void;
+}
+
+export const SheetContext = createContext<SheetController | null>(null);
+
+/** Sheets outlive their opener, so a layout change keeps what was typed. */
+export function SheetProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  const [sheets, setSheets] = useState<SheetEntry[]>([]);
+  const nextIdRef = useRef(0);
+  const dismissersRef = useRef(new Map<number, () => void>());
+
+  const animateOut = useCallback((id: number): void => {
+    Keyboard.dismiss();
+    dismissersRef.current.delete(id);
+    setSheets(all =>
+      all.map(sheet => (sheet.id === id ? { ...sheet, isOpen: false } : sheet)),
+    );
+    setTimeout(
+      () => setSheets(all => all.filter(sheet => sheet.id !== id)),
+      SHEET_ANIMATION_MS,
+    );
+  }, []);
+
+  const controller = useMemo<SheetController>(
+    () => ({
+      showSheet: <Result,>(renderSheet: RenderSheet<Result>) =>
+        new Promise<Result | undefined>(resolve => {
+          const id = nextIdRef.current++;
+          const close = once((result?: Result): void => {
+            animateOut(id);
+            resolve(result);
+          });
+          const dismiss = (): void => close();
+          const content = renderSheet(close);
+          Keyboard.dismiss();
+          dismissersRef.current.set(id, dismiss);
+          setSheets(all => [...all, { id, content, isOpen: true, dismiss }]);
+        }),
+      dismissAllSheets: () =>
+        dismissersRef.current.forEach(dismiss => dismiss()),
+    }),
+    [animateOut],
+  );
+
+  const topSheet = sheets.filter(sheet => sheet.isOpen).at(-1);
+  useBackHandler(topSheet?.dismiss);
+
+  return (
+    <SheetContext value={controller}>
+      <View
+        collapsable={false}
+        aria-hidden={topSheet !== undefined}
+        className="flex-1"
+      >
+        {children}
+      </View>
+      {sheets.map(sheet => (
+        <View
+          key={sheet.id}
+          aria-hidden={sheet !== topSheet}
+          pointerEvents={sheet.isOpen ? 'auto' : 'none'}
+          onAccessibilityEscape={sheet.dismiss}
+          className="absolute inset-0"
+        >
+          <SheetFrame isOpen={sheet.isOpen} onDismiss={sheet.dismiss}>
+            {sheet.content}
+          </SheetFrame>
+        </View>
+      ))}
+    </SheetContext>
+  );
+}

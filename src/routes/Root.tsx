@@ -1,0 +1,54 @@
+import { type ReactNode, useEffect } from 'react';
+
+import { CrashBoundary } from '../components/CrashBoundary';
+import { StartFailedScreen } from '../containers/Onboarding/StartFailedScreen';
+import { useServices } from '../hooks/useServices';
+import { useAppDispatch, useAppSelector } from '../hooks/useStore';
+import { selectAppPhase, startApp } from '../reducers/accounts';
+import { listClosed } from '../reducers/selection';
+import { selectThemePreference } from '../reducers/settings';
+import { ThemeProvider } from '../styles/ThemeProvider';
+import { LockGate } from './LockGate';
+import { Navigation } from './Navigation';
+import { PrivacyCover } from './PrivacyCover';
+import { SheetProvider } from '../components/sheets/SheetProvider';
+
+function PhaseContent(): ReactNode {
+  const phase = useAppSelector(selectAppPhase);
+  if (phase === 'starting') {
+    return <PrivacyCover />;
+  }
+  if (phase === 'startFailed') {
+    return (
+      <SheetProvider>
+        <StartFailedScreen />
+      </SheetProvider>
+    );
+  }
+  return (
+    <LockGate>
+      <Navigation />
+    </LockGate>
+  );
+}
+
+export function Root(): ReactNode {
+  const dispatch = useAppDispatch();
+  const { crashReporter } = useServices();
+  const themePreference = useAppSelector(selectThemePreference);
+
+  useEffect(() => {
+    void dispatch(startApp());
+  }, [dispatch]);
+
+  return (
+    <ThemeProvider preference={themePreference}>
+      <CrashBoundary
+        onCrash={error => crashReporter.reportCrash(error)}
+        onRecover={() => dispatch(listClosed())}
+      >
+        <PhaseContent />
+      </CrashBoundary>
+    </ThemeProvider>
+  );
+}
