@@ -32,7 +32,7 @@ function compareOldestFirst(a: MailMessage, b: MailMessage): number {
   return isOlder ? -1 : 1;
 }
 
-function compareNewestFirst(a: MailMessage, b: MailMessage): number {
+export function compareNewestFirst(a: MailMessage, b: MailMessage): number {
   return compareOldestFirst(b, a);
 }
 
