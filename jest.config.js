@@ -1,0 +1,85 @@
+const ES_MODULE_PACKAGES = ['@noble', 'cologne-phonetic', 'uuid'];
+
+/** Prefixes of the packages that React Native resolves to uncompiled code. */
+const REACT_NATIVE_PACKAGES = [
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@sentry/react-native',
+  '@shopify',
+  'immer',
+  'nativewind',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+];
+
+function ignoreAllPackagesExcept(packagePrefixes) {
+  return [`/node_modules/(?!${packagePrefixes.join('|')})`];
+}
+
+const sharedConfig = {
+  // Its `exports` has only an `import` condition, which Jest does not use.
+  moduleNameMapper: {
+    '^cologne-phonetic$':
+      '<rootDir>/node_modules/cologne-phonetic/build/src/index.js',
+  },
+};
+
+const nodeConfig = {
+  ...sharedConfig,
+  testEnvironment: 'node',
+  transform: {
+    '\\.(js|ts|tsx)$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: ignoreAllPackagesExcept(ES_MODULE_PACKAGES),
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeConfig,
+      displayName: 'logic',
+      testMatch: ['<rootDir>/{test/core,contract/test}/**/*.test.ts'],
+    },
+    {
+      ...nodeConfig,
+      displayName: 'backend',
+      globalSetup: '<rootDir>/test/support/requireDatabase.ts',
+      testMatch: [
+        '<rootDir>/{server/test,test/contract,test/property}/**/*.test.ts',
+      ],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/test/{screens,native}/**/*.test.{ts,tsx}'],
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/flash-list/jestSetup',
+      ],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setUpRendering.ts'],
+      transform: {
+        '\\.(mjs|jsx)$': 'babel-jest',
+        '\\.(css|ttf)$': '@react-native/jest-preset/jest/assetFileTransformer',
+      },
+      transformIgnorePatterns: ignoreAllPackagesExcept([
+        ...ES_MODULE_PACKAGES,
+        ...REACT_NATIVE_PACKAGES,
+      ]),
+    },
+  ],
+};

@@ -1,0 +1,13 @@
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () =>
+    jest.requireActual<{ default: unknown }>(
+      'react-native-safe-area-context/jest/mock',
+    ).default,
+);
+
+setUpTests();
+configure({ asyncUtilTimeout: 10_000 });
