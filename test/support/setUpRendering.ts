@@ -1,6 +1,10 @@
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { setWindowWidth } from './windowSize';
+
+const PHONE_WIDTH = 390;
+
 jest.mock(
   'react-native-safe-area-context',
   () =>
@@ -11,3 +15,5 @@ jest.mock(
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(() => setWindowWidth(PHONE_WIDTH));

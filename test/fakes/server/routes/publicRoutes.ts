@@ -9,6 +9,8 @@ import {
 import type { PublicCall, Routes } from './route';
 
 export const publicRoutes: Routes<PublicCall> = {
+  'GET /health': () => createJsonResponse({}),
+
   'POST /session/challenge': ({ server }) =>
     createJsonResponse({ challenge: server.sessions.createChallenge() }),
 
