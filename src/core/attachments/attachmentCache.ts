@@ -1,0 +1,291 @@
+import type { Attachment } from '@siegelpost/contract';
+import { chunk, mapValues } from 'es-toolkit';
+
+import type {
+  AttachmentsState,
+  FileState,
+  MessageFiles,
+} from '../../models/attachments';
+import type { MailboxContext } from '../mailbox/mailboxContext';
+import {
+  CancelledError,
+  throwIfCancelled,
+  waitUnlessCancelled,
+} from '../state/cancellation';
+import { SnapshotPublisher } from '../state/snapshotPublisher';
+import { AttachmentHistory } from './attachmentHistory';
+import { type CachedFile, CachedFiles } from './cachedFiles';
+import { CorruptFileError, getFileFailure } from './errors';
+import type { SealedFile } from './sealedFile';
+import { TaskGroup } from './taskGroup';
+
+const STATE_BATCH_SIZE = 50;
+const REMOTE: FileState = { status: 'remote' };
+
+export const INITIAL_MESSAGE_FILES: MessageFiles = {
+  fileStates: {},
+  openedIds: [],
+  isSavingForOffline: false,
+};
+
+export type FileReader<Result> = (
+  file: SealedFile,
+  mimeType: string,
+  signal: AbortSignal,
+) => Promise<Result>;
+
+interface FileTask {
+  type: 'request' | 'prefetch';
+  messageId: string;
+  attachment: Attachment;
+}
+
+type Task = FileTask | { type: 'loadStates' | 'saveAll'; messageId: string };
+
+function isTaskOfFile(task: Task, messageId: string, id: string): boolean {
+  return (
+    'attachment' in task &&
+    task.messageId === messageId &&
+    task.attachment.id === id
+  );
+}
+
+/** The attachments of one mailbox's messages: their downloads and their state. */
+export class AttachmentCache extends SnapshotPublisher<AttachmentsState> {
+  private readonly files: CachedFiles;
+  private readonly history: AttachmentHistory;
+  private readonly tasks = new TaskGroup<Task>();
+
+  constructor(private readonly context: MailboxContext) {
+    super({ byMessageId: {}, lastExport: null });
+    this.files = new CachedFiles(context);
+    this.history = new AttachmentHistory(context.vault);
+  }
+
+  async load(): Promise<void> {
+    this.publish({ lastExport: await this.history.readLastExport() });
+  }
+
+  /** Publishes the stored state of a message's files. Reads from disk only. */
+  loadFileStates(
+    messageId: string,
+    attachments: readonly Attachment[],
+  ): Promise<void> {
+    const task: Task = { type: 'loadStates', messageId };
+    return this.tasks.runTask(task, undefined, async signal => {
+      const openedIds = await this.history.readOpenedIds(messageId);
+      this.publishMessage(messageId, { openedIds });
+      const { fileStates } = this.getMessageFiles(messageId);
+      const unknownFiles = attachments.filter(({ id }) => !fileStates[id]);
+      for (const batch of chunk(unknownFiles, STATE_BATCH_SIZE)) {
+        throwIfCancelled(signal);
+        await this.loadStateBatch(messageId, batch);
+      }
+    });
+  }
+
+  /** Downloads the file if it is not cached, or if `read` finds it corrupt. */
+  readFile<Result>(
+    messageId: string,
+    attachment: Attachment,
+    signal: AbortSignal,
+    read: FileReader<Result>,
+  ): Promise<Result> {
+    const task: FileTask = { type: 'request', messageId, attachment };
+    return this.runFileTask(task, signal, async taskSignal => {
+      const readCachedFile = async (file: CachedFile): Promise<Result> =>
+        read(await this.files.openFile(file), file.mimeType, taskSignal);
+      try {
+        return await readCachedFile(await this.ensureCached(task, taskSignal));
+      } catch (error) {
+        if (!(error instanceof CorruptFileError)) {
+          throw error;
+        }
+        return readCachedFile(await this.download(task, taskSignal));
+      }
+    });
+  }
+
+  async downloadFile(
+    messageId: string,
+    attachment: Attachment,
+    signal?: AbortSignal,
+  ): Promise<void> {
+    const task: FileTask = { type: 'request', messageId, attachment };
+    await this.runFileTask(task, signal, taskSignal =>
+      this.ensureCached(task, taskSignal),
+    );
+  }
+
+  /** Downloads the files in order and stops at the first failure. */
+  async saveForOffline(
+    messageId: string,
+    attachments: readonly Attachment[],
+  ): Promise<void> {
+    const task: Task = { type: 'saveAll', messageId };
+    this.publishMessage(messageId, { isSavingForOffline: true });
+    try {
+      await this.tasks.runTask(task, undefined, async signal => {
+        for (const attachment of attachments) {
+          await this.downloadFile(messageId, attachment, signal);
+        }
+      });
+    } finally {
+      this.publishMessage(messageId, { isSavingForOffline: false });
+    }
+  }
+
+  /** Resolves early if the user takes the download over or cancels it. */
+  async prefetch(
+    messageId: string,
+    attachment: Attachment,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const task: FileTask = { type: 'prefetch', messageId, attachment };
+    await this.runFileTask(task, signal, taskSignal =>
+      this.ensureCached(task, taskSignal),
+    ).catch((error: unknown) => {
+      if (signal.aborted || !(error instanceof CancelledError)) {
+        throw error;
+      }
+    });
+  }
+
+  /** The stored chunks remain, so that a later download resumes. */
+  cancelDownload(messageId: string, attachmentId: string): Promise<void> {
+    return this.tasks.cancelTasks(task =>
+      isTaskOfFile(task, messageId, attachmentId),
+    );
+  }
+
+  cancelSaveForOffline(messageId: string): Promise<void> {
+    return this.tasks.cancelTasks(
+      task => task.type === 'saveAll' && task.messageId === messageId,
+    );
+  }
+
+  async markOpened(messageId: string, attachmentIds: string[]): Promise<void> {
+    const openedIds = await this.history.addOpenedIds(messageId, attachmentIds);
+    this.publishMessage(messageId, { openedIds });
+  }
+
+  recordExport(messageId: string): Promise<void> {
+    const exportedAt = this.context.serverClock.getTime();
+    const lastExport = { messageId, exportedAt };
+    this.publish({ lastExport });
+    return this.history.saveLastExport(lastExport);
+  }
+
+  /** Deletes the files of every message for which `hasMessage` is false. */
+  async retainMessages(
+    hasMessage: (messageId: string) => boolean,
+  ): Promise<void> {
+    await this.tasks.cancelTasks(task => !hasMessage(task.messageId));
+    await this.files.retainMessages(hasMessage);
+    await this.history.retainMessages(hasMessage);
+  }
+
+  getSizeBytes(): Promise<number> {
+    return this.files.getSizeBytes();
+  }
+
+  async clearCache(): Promise<void> {
+    await this.tasks.cancelTasks(() => true);
+    this.publish({
+      byMessageId: mapValues(this.getSnapshot().byMessageId, files => ({
+        ...files,
+        fileStates: mapValues(files.fileStates, () => REMOTE),
+      })),
+    });
+    await this.files.removeAll();
+  }
+
+  close(): Promise<void> {
+    return this.tasks.close();
+  }
+
+  /** Runs one task per file at a time. A new task preempts a prefetch. */
+  private runFileTask<Result>(
+    task: FileTask,
+    signal: AbortSignal | undefined,
+    run: (taskSignal: AbortSignal) => Promise<Result>,
+  ): Promise<Result> {
+    const isSameFile = (other: Task): boolean =>
+      isTaskOfFile(other, task.messageId, task.attachment.id);
+    void this.tasks.cancelTasks(
+      other => isSameFile(other) && other.type === 'prefetch',
+    );
+    const earlierTasks = this.tasks.waitForTasks(isSameFile);
+    return this.tasks.runTask(task, signal, async taskSignal => {
+      await waitUnlessCancelled(earlierTasks, taskSignal);
+      return run(taskSignal);
+    });
+  }
+
+  private async ensureCached(
+    task: FileTask,
+    signal: AbortSignal,
+  ): Promise<CachedFile> {
+    const file = await this.files.findFile(task.messageId, task.attachment);
+    return file ?? this.download(task, signal);
+  }
+
+  private async download(
+    { type, messageId, attachment }: FileTask,
+    signal: AbortSignal,
+  ): Promise<CachedFile> {
+    const publishState = (state: FileState): void => {
+      const { fileStates } = this.getMessageFiles(messageId);
+      this.publishMessage(messageId, {
+        fileStates: { ...fileStates, [attachment.id]: state },
+      });
+    };
+    try {
+      const file = await this.files.downloadFile(messageId, attachment, {
+        signal,
+        isPrefetch: type === 'prefetch',
+        onProgress: receivedBytes =>
+          publishState({ status: 'loading', receivedBytes }),
+      });
+      publishState({ status: 'cached', mimeType: file.mimeType });
+      return file;
+    } catch (error) {
+      const isSilent = type === 'prefetch' || error instanceof CancelledError;
+      const failure = getFileFailure(error);
+      publishState(isSilent ? REMOTE : { status: 'failed', failure });
+      throw error;
+    }
+  }
+
+  private async loadStateBatch(
+    messageId: string,
+    attachments: readonly Attachment[],
+  ): Promise<void> {
+    const storedStates: Record<string, FileState> = {};
+    for (const attachment of attachments) {
+      const file = await this.files.findFile(messageId, attachment);
+      storedStates[attachment.id] = file
+        ? { status: 'cached', mimeType: file.mimeType }
+        : REMOTE;
+    }
+    // A state that a download has published in the meantime is newer.
+    const { fileStates } = this.getMessageFiles(messageId);
+    this.publishMessage(messageId, {
+      fileStates: { ...storedStates, ...fileStates },
+    });
+  }
+
+  private getMessageFiles(messageId: string): MessageFiles {
+    return this.getSnapshot().byMessageId[messageId] ?? INITIAL_MESSAGE_FILES;
+  }
+
+  private publishMessage(
+    messageId: string,
+    changes: Partial<MessageFiles>,
+  ): void {
+    const files = { ...this.getMessageFiles(messageId), ...changes };
+    this.publish({
+      byMessageId: { ...this.getSnapshot().byMessageId, [messageId]: files },
+    });
+  }
+}

@@ -1,0 +1,119 @@
+import { noop } from 'es-toolkit';
+import { v4 as createUuid } from 'uuid';
+
+import type { PlainFile } from '../../device/files';
+import type { ExportTarget, FileSource } from '../../models/attachments';
+import { throwIfCancelled } from '../state/cancellation';
+import type { CopyPurpose, PlainCopies } from './plainCopies';
+import {
+  getSourceFileName,
+  type MailboxFiles,
+  PlainFileWriter,
+} from './plainFileWriter';
+
+export interface PreviewCopy extends PlainFile {
+  /** For `Image`; the PDF view takes the path. */
+  uri: string;
+}
+
+export type ExportResult = 'done' | 'cancelled' | 'no_app';
+
+export type ExportRequest =
+  | { target: 'share'; sources: readonly FileSource[] }
+  | { target: Exclude<ExportTarget, 'share'>; sources: readonly [FileSource] };
+
+interface ExportOptions {
+  signal: AbortSignal;
+  /** Called before each file is prepared. */
+  onFileStart: (sourceIndex: number) => void;
+  /** Called before the system's dialog opens. */
+  onPrepared: () => void;
+}
+
+/** Makes one mailbox's sealed files readable, for the preview and for other apps. */
+export class FileAccess {
+  constructor(
+    private readonly mailbox: MailboxFiles,
+    private readonly plainCopies: PlainCopies,
+  ) {}
+
+  /** The copy exists until `signal` aborts. */
+  openPreview(source: FileSource, signal: AbortSignal): Promise<PreviewCopy> {
+    const { files } = this.mailbox.context.services;
+    return this.writeCopies('preview', signal, async (writer, directory) => {
+      // The PDF view parses its path as a URI, so the real name stays out of it.
+      const file = await writer.writeFile(source, createUuid());
+      const uri = await files.getUri(file.path);
+      signal.addEventListener('abort', () => {
+        void this.plainCopies.removeDirectory(directory);
+      });
+      return { ...file, uri };
+    });
+  }
+
+  /** Hands over all files or none. */
+  async exportFiles(
+    { target, sources }: ExportRequest,
+    { signal, onFileStart, onPrepared }: ExportOptions,
+  ): Promise<ExportResult> {
+    const files = await this.writeCopies('share', signal, async writer => {
+      const copies: PlainFile[] = [];
+      for (const source of sources) {
+        onFileStart(copies.length);
+        copies.push(await writer.writeFile(source, getSourceFileName(source)));
+      }
+      return copies;
+    });
+    // Recorded first: the system can end this app while the other one is open.
+    await this.recordExport(sources).catch(noop);
+    onPrepared();
+    return this.openDialog(target, files);
+  }
+
+  private async openDialog(
+    target: ExportTarget,
+    files: PlainFile[],
+  ): Promise<ExportResult> {
+    const { sharing } = this.mailbox.context.services;
+    const [file] = files;
+    if (file && target === 'save') {
+      return (await sharing.saveFile(file)) === 'saved' ? 'done' : 'cancelled';
+    }
+    if (file && target === 'view') {
+      return (await sharing.viewFile?.(file)) === 'opened' ? 'done' : 'no_app';
+    }
+    await sharing.shareFiles(files);
+    return 'done';
+  }
+
+  private async recordExport(sources: readonly FileSource[]): Promise<void> {
+    const { attachments } = this.mailbox;
+    const messageFiles = sources.filter(source => source.type === 'message');
+    const messageId = messageFiles[0]?.messageId;
+    if (messageId) {
+      await attachments.recordExport(messageId);
+      const attachmentIds = messageFiles.map(file => file.attachment.id);
+      await attachments.markOpened(messageId, attachmentIds);
+    }
+  }
+
+  /** Leaves no copy behind if `write` fails or is cancelled. */
+  private async writeCopies<Result>(
+    purpose: CopyPurpose,
+    signal: AbortSignal,
+    write: (writer: PlainFileWriter, directory: string) => Promise<Result>,
+  ): Promise<Result> {
+    const { mailbox, plainCopies } = this;
+    const { accountId } = mailbox.context;
+    const directory = await plainCopies.createDirectory(purpose, accountId);
+    try {
+      const writer = new PlainFileWriter(mailbox, directory, signal);
+      const result = await write(writer, directory);
+      throwIfCancelled(signal);
+      return result;
+    } catch (error) {
+      await plainCopies.removeDirectory(directory);
+      throw error;
+    }
+  }
+}

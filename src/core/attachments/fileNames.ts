@@ -1,0 +1,76 @@
+const MAX_FILE_NAME_BYTES = 255;
+const FALLBACK_STEM = '_';
+
+/** A detached signature's extension includes that of its document. */
+const EXTENSION_PATTERN =
+  /(?:\.[a-z0-9]{1,10}\.(?:p7s|pkcs7)|\.[a-z0-9]{1,10})$/i;
+/** Separators, controls, lone surrogates and marks that reverse the text direction. */
+const UNSAFE_CHARACTERS =
+  /[/\\\p{Cc}\p{Cs}\u200E\u200F\u2028-\u202E\u2066-\u2069]/gu;
+
+interface FileNameParts {
+  stem: string;
+  /** With its leading dot, or empty. */
+  extension: string;
+}
+
+export function splitFileName(fileName: string): FileNameParts {
+  const extension = EXTENSION_PATTERN.exec(fileName)?.[0] ?? '';
+  const stem = fileName.slice(0, fileName.length - extension.length);
+  return { stem, extension };
+}
+
+/** Equal for names that a file system or a reader would take for the same. */
+export function getFileNameKey(fileName: string): string {
+  return fileName.normalize('NFC').trim().toLowerCase();
+}
+
+function getUtf8Length(character: string): number {
+  const codePoint = character.codePointAt(0) ?? 0;
+  if (codePoint < 0x80) {
+    return 1;
+  }
+  if (codePoint < 0x800) {
+    return 2;
+  }
+  return codePoint < 0x10000 ? 3 : 4;
+}
+
+/** Truncates `stem` so that the name fits a file system. `suffix` is ASCII. */
+function joinFileName(stem: string, suffix: string): string {
+  let truncatedStem = '';
+  let byteCount = suffix.length;
+  for (const character of stem) {
+    byteCount += getUtf8Length(character);
+    if (byteCount > MAX_FILE_NAME_BYTES) {
+      break;
+    }
+    truncatedStem += character;
+  }
+  return truncatedStem + suffix;
+}
+
+/** One path segment of at most 255 bytes that is not hidden and keeps its extension. */
+export function getSafeFileName(fileName: string): string {
+  const { stem, extension } = splitFileName(
+    fileName
+      .trim()
+      .replace(UNSAFE_CHARACTERS, '_')
+      .normalize('NFC')
+      .replace(/\.{2,}/g, '.'),
+  );
+  return joinFileName(stem.replace(/^\./, '_') || FALLBACK_STEM, extension);
+}
+
+/** Appends `_2`, `_3`, … to the stem, which courts accept, until the name is free. */
+export function getUniqueFileName(
+  fileName: string,
+  takenKeys: ReadonlySet<string>,
+): string {
+  const { stem, extension } = splitFileName(fileName);
+  let candidate = fileName;
+  for (let counter = 2; takenKeys.has(getFileNameKey(candidate)); counter++) {
+    candidate = joinFileName(stem, `_${counter}${extension}`);
+  }
+  return candidate;
+}

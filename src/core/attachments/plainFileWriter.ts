@@ -1,0 +1,122 @@
+import type { Attachment } from '@siegelpost/contract';
+
+import { StorageError } from '../../device/errors';
+import type { PlainFile } from '../../device/files';
+import type { FileSource } from '../../models/attachments';
+import type { MailboxContext } from '../mailbox/mailboxContext';
+import { throwIfCancelled } from '../state/cancellation';
+import { fetchReport } from './attachmentApi';
+import type { AttachmentCache } from './attachmentCache';
+import {
+  getFileNameKey,
+  getSafeFileName,
+  getUniqueFileName,
+} from './fileNames';
+import { addMissingExtension, PDF_MIME_TYPE } from './fileTypes';
+import type { OutgoingFiles } from './outgoingFiles';
+import type { SealedFile } from './sealedFile';
+
+/** The parts of a `Mailbox` that hold files. */
+export interface MailboxFiles {
+  context: MailboxContext;
+  attachments: AttachmentCache;
+  outgoingFiles: OutgoingFiles;
+}
+
+export function getSourceFileName(source: FileSource): string {
+  return source.type === 'report'
+    ? source.fileName
+    : source.attachment.fileName;
+}
+
+/** Decrypts files into one directory of `PlainCopies`, under safe and distinct names. */
+export class PlainFileWriter {
+  private readonly takenNameKeys = new Set<string>();
+
+  constructor(
+    private readonly mailbox: MailboxFiles,
+    private readonly directory: string,
+    private readonly signal: AbortSignal,
+  ) {}
+
+  async writeFile(source: FileSource, fileName: string): Promise<PlainFile> {
+    const file = await this.writeSource(source, fileName);
+    this.takenNameKeys.add(getFileNameKey(file.fileName));
+    return file;
+  }
+
+  private async writeSource(
+    source: FileSource,
+    fileName: string,
+  ): Promise<PlainFile> {
+    if (source.type === 'report') {
+      return this.writeReport(source.messageId, source.language, fileName);
+    }
+    if (source.type === 'message') {
+      return this.writeCached(source.messageId, source.attachment, fileName);
+    }
+    const { attachment } = source;
+    if (attachment.forwardedFrom) {
+      const { messageId, attachmentId: id } = attachment.forwardedFrom;
+      return this.writeCached(messageId, { ...attachment, id }, fileName);
+    }
+    return this.decryptFile(
+      await this.mailbox.outgoingFiles.openFile(attachment),
+      this.getDestination(fileName, attachment.mimeType),
+      this.signal,
+    );
+  }
+
+  private writeCached(
+    messageId: string,
+    attachment: Attachment,
+    fileName: string,
+  ): Promise<PlainFile> {
+    return this.mailbox.attachments.readFile(
+      messageId,
+      attachment,
+      this.signal,
+      (file, mimeType, signal) =>
+        this.decryptFile(file, this.getDestination(fileName, mimeType), signal),
+    );
+  }
+
+  /** A report changes with every answer, so it is never cached. */
+  private async writeReport(
+    messageId: string,
+    language: string,
+    fileName: string,
+  ): Promise<PlainFile> {
+    const { context } = this.mailbox;
+    const bytes = await fetchReport(context, messageId, language, this.signal);
+    const destination = this.getDestination(fileName, PDF_MIME_TYPE);
+    await context.services.files.writeFile(destination.path, bytes);
+    return destination;
+  }
+
+  private async decryptFile(
+    file: SealedFile,
+    destination: PlainFile,
+    signal: AbortSignal,
+  ): Promise<PlainFile> {
+    const { files } = this.mailbox.context.services;
+    await files.writeFile(destination.path, new Uint8Array());
+    for (let index = 0; index < file.chunkCount; index++) {
+      throwIfCancelled(signal);
+      await files.appendFile(destination.path, await file.readChunk(index));
+    }
+    // The system can purge the cache directory between two appends.
+    if ((await files.getSize(destination.path)) !== file.sizeBytes) {
+      throw new StorageError('io');
+    }
+    return destination;
+  }
+
+  private getDestination(requestedName: string, mimeType: string): PlainFile {
+    const safeName = getSafeFileName(
+      addMissingExtension({ fileName: requestedName, mimeType }),
+    );
+    const fileName = getUniqueFileName(safeName, this.takenNameKeys);
+    return { path: `${this.directory}/${fileName}`, fileName, mimeType };
+  }
+}

@@ -1,0 +1,79 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { Attachment } from '@siegelpost/contract';
+import { maxBy } from 'es-toolkit';
+
+import { INITIAL_MESSAGE_FILES } from '../core/attachments/attachmentCache';
+import { FileAccess } from '../core/attachments/fileAccess';
+import type { Core } from '../core/createCore';
+import type { AttachmentsState, MessageFiles } from '../models/attachments';
+import type { RootState } from './rootReducer';
+import { createMailboxSlice } from './snapshotSlice';
+import { createCoreThunk, createMailboxThunk } from './thunks';
+
+export const attachmentsSlice =
+  createMailboxSlice<AttachmentsState>('attachments');
+
+export function selectMessageFiles(
+  state: RootState,
+  accountId: string,
+  messageId: string,
+): MessageFiles {
+  const files = state.attachments[accountId]?.byMessageId[messageId];
+  return files ?? INITIAL_MESSAGE_FILES;
+}
+
+/** The message, of any mailbox, from which a file last went to another app. */
+export const selectLastExport = createSelector(
+  (state: RootState) => state.attachments,
+  snapshots => {
+    const lastExports = Object.entries(snapshots).flatMap(
+      ([accountId, { lastExport }]) =>
+        lastExport ? [{ accountId, ...lastExport }] : [],
+    );
+    return maxBy(lastExports, ({ exportedAt }) => exportedAt) ?? null;
+  },
+);
+
+export const loadFileStates = createMailboxThunk(
+  ({ attachments }, messageId: string, files: readonly Attachment[]) =>
+    attachments.loadFileStates(messageId, files),
+);
+
+export const downloadFile = createMailboxThunk(
+  ({ attachments }, messageId: string, file: Attachment) =>
+    attachments.downloadFile(messageId, file),
+);
+
+export const cancelDownload = createMailboxThunk(
+  ({ attachments }, messageId: string, attachmentId: string) =>
+    attachments.cancelDownload(messageId, attachmentId),
+);
+
+export const saveForOffline = createMailboxThunk(
+  ({ attachments }, messageId: string, files: readonly Attachment[]) =>
+    attachments.saveForOffline(messageId, files),
+);
+
+export const cancelSaveForOffline = createMailboxThunk(
+  ({ attachments }, messageId: string) =>
+    attachments.cancelSaveForOffline(messageId),
+);
+
+export const markOpened = createMailboxThunk(
+  ({ attachments }, messageId: string, attachmentId: string) =>
+    attachments.markOpened(messageId, [attachmentId]),
+);
+
+function createFileAccess(core: Core, accountId: string): FileAccess {
+  return new FileAccess(core.getMailbox(accountId), core.plainCopies);
+}
+
+export const openPreview = createCoreThunk(
+  (core, accountId: string, ...args: Parameters<FileAccess['openPreview']>) =>
+    createFileAccess(core, accountId).openPreview(...args),
+);
+
+export const exportFiles = createCoreThunk(
+  (core, accountId: string, ...args: Parameters<FileAccess['exportFiles']>) =>
+    createFileAccess(core, accountId).exportFiles(...args),
+);
