@@ -1,0 +1,14 @@
+export { countConfusableCourts } from './confusableCourts';
+export {
+  createDocument,
+  type SearchableEntry,
+  type SearchDocument,
+} from './document';
+export { foldText } from './folding';
+export { getHighlights } from './highlights';
+export { parseQuery, type QueryWord, type SearchQuery } from './query';
+export { rankLiteralMatches, rankSimilarMatches } from './ranking';
+export { type Fuzziness, getWordFuzziness, matchTerm } from './termMatch';
+export { listCorrectedPrefixes } from './typos';
+export type { WordForm } from './wordForm';
+export type { TextRange } from './words';
