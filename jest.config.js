@@ -66,7 +66,7 @@ module.exports = {
       displayName: 'app',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/test/{screens,native}/**/*.test.{ts,tsx}'],
-      resolver: 'react-native-worklets/jest/resolver',
+      resolver: '<rootDir>/test/support/resolveLikeMetro.js',
       setupFiles: [
         'react-native-gesture-handler/jestSetup',
         '@shopify/flash-list/jestSetup',

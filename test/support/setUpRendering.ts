@@ -13,6 +13,13 @@ jest.mock(
     ).default,
 );
 
+// The sheet's own scroll view needs a native view tag.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet'),
+  BottomSheetScrollView: jest.requireActual('react-native').ScrollView,
+}));
+
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 
