@@ -7,6 +7,8 @@ import {
 } from './limits';
 import { createTextSchema } from './text';
 
+export const MAX_DIRECTORY_LOOKUP_COUNT = 40;
+
 export const directoryKindSchema = z.enum([
   'court',
   'lawyer',
@@ -42,3 +44,14 @@ export const directoryQuerySchema = z.object({
   offset: z.coerce.number().int().min(0).default(0),
 });
 export type DirectoryQuery = z.infer<typeof directoryQuerySchema>;
+
+export const directoryLookupSchema = z.object({
+  safeIds: z
+    .string()
+    .regex(/^[\w.,-]+$/, 'Expected comma-separated SAFE-IDs')
+    .refine(
+      safeIds => safeIds.split(',').length <= MAX_DIRECTORY_LOOKUP_COUNT,
+      `Expected at most ${MAX_DIRECTORY_LOOKUP_COUNT} SAFE-IDs`,
+    )
+    .describe(`Up to ${MAX_DIRECTORY_LOOKUP_COUNT}, comma-separated`),
+});
