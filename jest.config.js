@@ -10,6 +10,7 @@ const REACT_NATIVE_PACKAGES = [
   '@shopify',
   'immer',
   'nativewind',
+  'react-freeze',
   'react-native',
   'react-redux',
   'standard-navigation',
