@@ -10,6 +10,7 @@ export interface TextPromptOptions {
   text?: string;
   label: string;
   initialValue?: string;
+  inputMode?: 'text' | 'numeric';
   submitLabel: string;
   /** Resolves with an error text to keep the sheet open, or null to close it. */
   onSubmit: (value: string) => Promise<string | null>;
@@ -20,6 +21,7 @@ export function TextPromptSheet({
   text,
   label,
   initialValue = '',
+  inputMode,
   submitLabel,
   onSubmit,
   onClose,
@@ -53,6 +55,7 @@ export function TextPromptSheet({
         label={label}
         value={value}
         error={error}
+        inputMode={inputMode}
         autoCorrect={false}
         enterKeyHint="done"
         onChangeText={handleChange}

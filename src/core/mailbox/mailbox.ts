@@ -31,7 +31,7 @@ export class Mailbox {
     this.session = context.session;
     this.sync = new MailSync(context);
     this.attachments = new AttachmentCache(context);
-    this.outgoingFiles = new OutgoingFiles(context, this.attachments);
+    this.outgoingFiles = new OutgoingFiles(context);
     this.directory = new Directory(context, this.sync);
     this.outbox = new Outbox(context, this.sync, this.outgoingFiles);
     this.prefetcher = new Prefetcher(context, this.sync, this.attachments);

@@ -6,7 +6,7 @@ import { MailApi } from '../api/mailApi';
 import { MailboxSession } from '../api/mailboxSession';
 import type { CreateProof } from '../api/publicApi';
 import { ServerClock } from '../api/serverClock';
-import { UploadPriority } from '../api/uploadPriority';
+import { TransferPriority } from '../api/transferPriority';
 import { Vault } from '../vault/vault';
 
 /** What all mailboxes share. */
@@ -15,7 +15,7 @@ export interface AppContext {
   connectivity: Connectivity;
   serverClock: ServerClock;
   http: HttpClient;
-  uploadPriority: UploadPriority;
+  transferPriority: TransferPriority;
 }
 
 export interface MailboxCredentials {
@@ -42,7 +42,7 @@ export function createAppContext(services: Services): AppContext {
     connectivity,
     serverClock,
     http: new HttpClient(services, connectivity, serverClock),
-    uploadPriority: new UploadPriority(),
+    transferPriority: new TransferPriority(),
   };
 }
 

@@ -128,7 +128,7 @@ export class Prefetcher {
     if (cached) {
       return cached;
     }
-    await this.context.uploadPriority.waitForUploads(signal);
+    await this.context.transferPriority.waitForForegroundTransfers(signal);
     const message = await this.context.mailApi.getMessage(messageId, signal);
     await this.sync.contents.saveContent(message);
     return message;
