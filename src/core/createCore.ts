@@ -41,18 +41,17 @@ function connectSync({ context, lock, mailboxes }: Core): void {
   updateSync();
 }
 
-/** A removal that fails here is repeated by the sweep at the next start. */
 function connectPlainCopies({ context, lock, plainCopies }: Core): void {
   let wasLocked = false;
   lock.subscribe(({ isLocked }) => {
     if (isLocked && !wasLocked) {
-      plainCopies.removePreviews().catch(noop);
+      void plainCopies.removePreviews();
     }
     wasLocked = isLocked;
   });
   context.services.appLifecycle.subscribe(state => {
     if (state === 'active') {
-      plainCopies.sweepExpired().catch(noop);
+      void plainCopies.sweepExpired();
     }
   });
 }
@@ -69,9 +68,8 @@ export function createCore(services: Services): Core {
   const accounts = new Accounts(context, mailboxes, lock, plainCopies);
   const transitions = new SerialQueue();
 
-  // The sweep comes first, or it would delete the files that launched the app.
   const startFileExchange = once(async () => {
-    await plainCopies.sweepAtStart().catch(noop);
+    await plainCopies.sweepAtStart();
     incomingFiles.start();
   });
 
@@ -94,6 +92,8 @@ export function createCore(services: Services): Core {
   async function resetState(): Promise<void> {
     await installation.removeMarker();
     await accounts.unload();
+    await incomingFiles.discardFiles();
+    // The reset is committed; the next start sweeps copies that remain.
     await plainCopies.removeAll().catch(noop);
     await loadState();
   }

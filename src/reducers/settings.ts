@@ -27,10 +27,8 @@ export const getCacheSizeBytes = createCoreThunk(({ mailboxes }) =>
 
 /** Covers every mailbox, and the decrypted copies of their attachments. */
 export const clearCache = createCoreThunk(
-  async ({ accounts, mailboxes, plainCopies }) => {
-    for (const { id } of accounts.getSnapshot().accounts) {
-      await plainCopies.removeForAccount(id);
-    }
+  async ({ mailboxes, plainCopies }) => {
+    await plainCopies.removeAll();
     await mailboxes.clearCaches();
   },
 );

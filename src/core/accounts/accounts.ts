@@ -143,6 +143,9 @@ export class Accounts extends SnapshotPublisher<AccountsState> {
         activeAccountId: account.id,
       });
       await this.saveActiveAccountId(account.id);
+      // A lost account has no readable name, so any new one takes its place.
+      const replacedIds = this.getSnapshot().lostAccountIds.slice(0, 1);
+      await this.removeLostAccounts(replacedIds).catch(noop);
       return account.id;
     });
   }
@@ -182,7 +185,7 @@ export class Accounts extends SnapshotPublisher<AccountsState> {
         ({ id }) => id === accountId,
       );
       if (isLastAccount) {
-        await this.removeLostAccounts();
+        await this.removeLostAccounts(this.getSnapshot().lostAccountIds);
       }
       await this.store.removeAccount(accountId);
       this.publishRemoval(accountId);
@@ -198,18 +201,20 @@ export class Accounts extends SnapshotPublisher<AccountsState> {
 
   /** Deletes the rows and files that the lost keys had sealed. */
   discardLostAccounts(): Promise<void> {
-    return this.changes.run(async () => {
-      await this.removeLostAccounts();
-      await this.store.deleteOrphans();
-    });
+    return this.changes.run(() =>
+      this.removeLostAccounts(this.getSnapshot().lostAccountIds),
+    );
   }
 
-  private async removeLostAccounts(): Promise<void> {
-    for (const accountId of this.getSnapshot().lostAccountIds) {
+  private async removeLostAccounts(
+    accountIds: readonly string[],
+  ): Promise<void> {
+    for (const accountId of accountIds) {
       await this.store.removeAccount(accountId);
       const { lostAccountIds } = this.getSnapshot();
       this.publish({ lostAccountIds: without(lostAccountIds, accountId) });
     }
+    await this.store.deleteOrphans();
   }
 
   private publishRemoval(accountId: string): void {

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import type { ScanStatus } from './useCodeScan';
+
+interface ScanNoticeProps {
+  status: ScanStatus;
+  onRepeatCheck: (replacedAccountId?: string) => void;
+}
+
+/** Says why the last code did not lead on. */
+export function ScanNotice({
+  status,
+  onRepeatCheck,
+}: ScanNoticeProps): ReactNode {
+  const { t } = useTranslation();
+  if (status.type === 'already_added') {
+    return (
+      <Callout
+        isAlert
+        tone="info"
+        icon="information-outline"
+        title={t('onboarding.scanner.alreadyAdded')}
+        text={status.account.displayName}
+      >
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('mailboxes.replaceCertificate')}
+          onPress={() => onRepeatCheck(status.account.id)}
+        />
+      </Callout>
+    );
+  }
+  if (status.type !== 'failed') {
+    return null;
+  }
+  const canRetry = status.failure === 'offline' || status.failure === 'server';
+  return (
+    <Callout
+      isAlert
+      tone="danger"
+      icon="alert-circle-outline"
+      text={t(`onboarding.failures.${status.failure}`)}
+    >
+      {canRetry && (
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('common.retry')}
+          onPress={onRepeatCheck}
+        />
+      )}
+    </Callout>
+  );
+}

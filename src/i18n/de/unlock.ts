@@ -1,0 +1,36 @@
+import type { unlock as english } from '../en/unlock';
+
+export const unlock: typeof english = {
+  title: 'PIN eingeben',
+  pinField: 'PIN, {{enteredCount}} von {{totalCount}} Ziffern eingegeben',
+  deleteDigit: 'Letzte Ziffer löschen',
+  newPinText: 'Mit diesen sechs Ziffern entsperren Sie Siegelpost künftig.',
+  repeatPin: 'PIN wiederholen',
+  repeatPinText: 'Geben Sie dieselben sechs Ziffern noch einmal ein.',
+  pinMismatch: 'Die PINs stimmen nicht überein. Bitte neu beginnen.',
+  wrongPin_one: 'Falsche PIN. Noch {{count}} Versuch bis zur Sperre.',
+  wrongPin_other: 'Falsche PIN. Noch {{count}} Versuche bis zur Sperre.',
+  lockedOut: 'Zu viele Fehlversuche',
+  countdown: 'Nächster Versuch in {{duration}}',
+  duration: {
+    seconds: '{{seconds}} s',
+    minutes: '{{minutes}} min {{seconds}} s',
+    hours: '{{hours}} h {{minutes}} min',
+  },
+  biometrics: {
+    unlock: 'Mit Biometrie entsperren',
+    promptTitle: 'Siegelpost entsperren',
+    promptCancel: 'PIN verwenden',
+    enablePromptTitle: 'Biometrie einschalten',
+    notEnabled: 'Biometrie wurde nicht eingeschaltet. Ihre PIN gilt weiterhin.',
+    changedTitle: 'Biometrie wurde ausgeschaltet',
+    changedText:
+      'Die Gesichter oder Fingerabdrücke auf diesem Gerät wurden geändert. Nach Eingabe der PIN können Sie Biometrie in den Einstellungen wieder einschalten.',
+  },
+  reset: {
+    offer: 'PIN vergessen? App zurücksetzen',
+    title: 'Siegelpost zurücksetzen?',
+    text: 'Alle Postfächer werden mit Zertifikaten, gespeicherter Post und Entwürfen von diesem Gerät entfernt. Ihre Post bleibt auf dem Server. Um ein Postfach wieder hinzuzufügen, brauchen Sie einen neuen QR-Code und die Zertifikats-PIN.',
+    confirm: 'Zurücksetzen und alles entfernen',
+  },
+};
