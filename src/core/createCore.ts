@@ -63,7 +63,7 @@ export function createCore(services: Services): Core {
   const settings = new Settings(services.keyValueStore);
   const lock = new AppLock(services);
   const plainCopies = new PlainCopies(services);
-  const incomingFiles = new IncomingFiles(services, plainCopies);
+  const incomingFiles = new IncomingFiles(plainCopies);
   const mailboxes = new OpenMailboxes(context);
   const accounts = new Accounts(context, mailboxes, lock, plainCopies);
   const transitions = new SerialQueue();
