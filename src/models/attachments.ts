@@ -42,14 +42,25 @@ export type FileKind =
   | 'signature'
   | 'other';
 
+export interface MessageFile {
+  type: 'message';
+  messageId: string;
+  attachment: Attachment;
+}
+
 /** Anything that can be previewed or handed to another app. */
 export type FileSource =
-  | { type: 'message'; messageId: string; attachment: Attachment }
+  | MessageFile
   | { type: 'draft'; attachment: DraftAttachment }
   | { type: 'report'; messageId: string; fileName: string; language: string };
 
 /** The share sheet, Android's "Open with", or the system's file dialog. */
-export type ExportTarget = 'share' | 'view' | 'save';
+export type ExportRequest =
+  | { target: 'share'; sources: readonly FileSource[] }
+  | { target: 'view' | 'save'; sources: readonly [FileSource] };
+
+/** Android does not tell a completed share from a cancelled one: both are `opened`. */
+export type ExportResult = 'opened' | 'saved' | 'cancelled' | 'no_app';
 
 export type FileFailure =
   | 'offline'
@@ -85,4 +96,29 @@ export interface FileExport {
 export interface AttachmentsState {
   byMessageId: Readonly<Record<string, MessageFiles>>;
   lastExport: FileExport | null;
+}
+
+export function createMessageFile(
+  messageId: string,
+  attachment: Attachment,
+): MessageFile {
+  return { type: 'message', messageId, attachment };
+}
+
+/** The message attachment that holds the bytes of `source`, if there is one. */
+export function getMessageFile(source: FileSource): MessageFile | null {
+  if (source.type === 'message') {
+    return source;
+  }
+  if (source.type === 'draft' && source.attachment.forwardedFrom) {
+    const { messageId, attachmentId: id } = source.attachment.forwardedFrom;
+    return createMessageFile(messageId, { ...source.attachment, id });
+  }
+  return null;
+}
+
+export function getSourceFileName(source: FileSource): string {
+  return source.type === 'report'
+    ? source.fileName
+    : source.attachment.fileName;
 }

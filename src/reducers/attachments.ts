@@ -4,8 +4,14 @@ import { maxBy } from 'es-toolkit';
 
 import { INITIAL_MESSAGE_FILES } from '../core/attachments/attachmentCache';
 import { FileAccess } from '../core/attachments/fileAccess';
+import { claimShareBackHint } from '../core/attachments/shareBackHint';
 import type { Core } from '../core/createCore';
-import type { AttachmentsState, MessageFiles } from '../models/attachments';
+import type {
+  AttachmentsState,
+  FileState,
+  MessageFile,
+  MessageFiles,
+} from '../models/attachments';
 import type { RootState } from './rootReducer';
 import { createMailboxSlice } from './snapshotSlice';
 import { createCoreThunk, createMailboxThunk } from './thunks';
@@ -20,6 +26,27 @@ export function selectMessageFiles(
 ): MessageFiles {
   const files = state.attachments[accountId]?.byMessageId[messageId];
   return files ?? INITIAL_MESSAGE_FILES;
+}
+
+export function selectFileState(
+  state: RootState,
+  accountId: string,
+  { messageId, attachment }: MessageFile,
+): FileState | undefined {
+  const { fileStates } = selectMessageFiles(state, accountId, messageId);
+  return fileStates[attachment.id];
+}
+
+export function selectReceivedBytes(
+  state: RootState,
+  accountId: string,
+  file: MessageFile,
+): number {
+  const fileState = selectFileState(state, accountId, file);
+  if (fileState?.status === 'loading') {
+    return fileState.receivedBytes;
+  }
+  return fileState?.status === 'cached' ? file.attachment.sizeBytes : 0;
 }
 
 /** The message, of any mailbox, from which a file last went to another app. */
@@ -76,4 +103,8 @@ export const openPreview = createCoreThunk(
 export const exportFiles = createCoreThunk(
   (core, accountId: string, ...args: Parameters<FileAccess['exportFiles']>) =>
     createFileAccess(core, accountId).exportFiles(...args),
+);
+
+export const claimHint = createCoreThunk(core =>
+  claimShareBackHint(core.context.services.keyValueStore),
 );

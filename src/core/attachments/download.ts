@@ -21,7 +21,7 @@ export async function downloadMissingChunks(
   file: SealedFile,
   { signal, isPrefetch, onProgress }: DownloadOptions,
 ): Promise<string> {
-  const { services, uploadPriority } = context;
+  const { services, transferPriority } = context;
   const hash = services.cryptography.createSha256();
   const partSizer = new PartSizer(services.clock);
   let chunkIndex = 0;
@@ -41,7 +41,7 @@ export async function downloadMissingChunks(
       const offset = chunkIndex * CHUNK_BYTES;
       onProgress(offset);
       if (isPrefetch) {
-        await uploadPriority.waitForUploads(signal);
+        await transferPriority.waitForForegroundTransfers(signal);
       }
       const part = await partSizer.transferPart(maxPartBytes => {
         const length = Math.min(maxPartBytes, file.sizeBytes - offset);
@@ -57,6 +57,6 @@ export async function downloadMissingChunks(
   };
   await (isPrefetch
     ? fetchRemainingParts()
-    : uploadPriority.runUpload(fetchRemainingParts));
+    : transferPriority.runForegroundTransfer(fetchRemainingParts));
   return hash.digestHex();
 }

@@ -2,30 +2,27 @@ import { noop } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 
 import type { PlainFile } from '../../device/files';
-import type { ExportTarget, FileSource } from '../../models/attachments';
+import {
+  type ExportRequest,
+  type ExportResult,
+  type FileSource,
+  getSourceFileName,
+} from '../../models/attachments';
 import { throwIfCancelled } from '../state/cancellation';
 import type { CopyPurpose, PlainCopies } from './plainCopies';
 import {
-  getSourceFileName,
   type MailboxFiles,
+  type PlainCopy,
   PlainFileWriter,
 } from './plainFileWriter';
 
-export interface PreviewCopy extends PlainFile {
+export interface PreviewCopy extends PlainCopy {
   /** For `Image`; the PDF view takes the path. */
   uri: string;
 }
 
-export type ExportResult = 'done' | 'cancelled' | 'no_app';
-
-export type ExportRequest =
-  | { target: 'share'; sources: readonly FileSource[] }
-  | { target: Exclude<ExportTarget, 'share'>; sources: readonly [FileSource] };
-
 interface ExportOptions {
   signal: AbortSignal;
-  /** Called before each file is prepared. */
-  onFileStart: (sourceIndex: number) => void;
   /** Called before the system's dialog opens. */
   onPrepared: () => void;
 }
@@ -47,19 +44,18 @@ export class FileAccess {
       signal.addEventListener('abort', () => {
         void this.plainCopies.removeDirectory(directory);
       });
-      return { ...file, uri };
+      return { ...file, fileName: getSourceFileName(source), uri };
     });
   }
 
   /** Hands over all files or none. */
   async exportFiles(
     { target, sources }: ExportRequest,
-    { signal, onFileStart, onPrepared }: ExportOptions,
+    { signal, onPrepared }: ExportOptions,
   ): Promise<ExportResult> {
     const files = await this.writeCopies('share', signal, async writer => {
       const copies: PlainFile[] = [];
       for (const source of sources) {
-        onFileStart(copies.length);
         copies.push(await writer.writeFile(source, getSourceFileName(source)));
       }
       return copies;
@@ -71,19 +67,19 @@ export class FileAccess {
   }
 
   private async openDialog(
-    target: ExportTarget,
+    target: ExportRequest['target'],
     files: PlainFile[],
   ): Promise<ExportResult> {
     const { sharing } = this.mailbox.context.services;
     const [file] = files;
     if (file && target === 'save') {
-      return (await sharing.saveFile(file)) === 'saved' ? 'done' : 'cancelled';
+      return sharing.saveFile(file);
     }
-    if (file && target === 'view') {
-      return (await sharing.viewFile?.(file)) === 'opened' ? 'done' : 'no_app';
+    if (file && target === 'view' && sharing.viewFile) {
+      return sharing.viewFile(file);
     }
     await sharing.shareFiles(files);
-    return 'done';
+    return 'opened';
   }
 
   private async recordExport(sources: readonly FileSource[]): Promise<void> {

@@ -73,7 +73,7 @@ export class OutgoingFiles {
     }
   }
 
-  openFile({ id, sizeBytes }: DraftAttachment): Promise<SealedFile> {
+  openFile({ id, sizeBytes }: Attachment): Promise<SealedFile> {
     return this.store.openFile({ fileId: id, sizeBytes });
   }
 
@@ -109,7 +109,7 @@ export class OutgoingFiles {
       return uploadId;
     };
 
-    return this.context.uploadPriority.runUpload(async () => {
+    return this.context.transferPriority.runForegroundTransfer(async () => {
       const uploaded: SendRequest['attachments'] = [];
       for (const file of attachments) {
         throwIfCancelled(signal);

@@ -1,8 +1,10 @@
-import type { Attachment } from '@siegelpost/contract';
-
 import { StorageError } from '../../device/errors';
 import type { PlainFile } from '../../device/files';
-import type { FileSource } from '../../models/attachments';
+import {
+  type FileSource,
+  getMessageFile,
+  type MessageFile,
+} from '../../models/attachments';
 import type { MailboxContext } from '../mailbox/mailboxContext';
 import { throwIfCancelled } from '../state/cancellation';
 import { fetchReport } from './attachmentApi';
@@ -16,17 +18,15 @@ import { addMissingExtension, PDF_MIME_TYPE } from './fileTypes';
 import type { OutgoingFiles } from './outgoingFiles';
 import type { SealedFile } from './sealedFile';
 
+export interface PlainCopy extends PlainFile {
+  sizeBytes: number;
+}
+
 /** The parts of a `Mailbox` that hold files. */
 export interface MailboxFiles {
   context: MailboxContext;
   attachments: AttachmentCache;
   outgoingFiles: OutgoingFiles;
-}
-
-export function getSourceFileName(source: FileSource): string {
-  return source.type === 'report'
-    ? source.fileName
-    : source.attachment.fileName;
 }
 
 /** Decrypts files into one directory of `PlainCopies`, under safe and distinct names. */
@@ -39,7 +39,7 @@ export class PlainFileWriter {
     private readonly signal: AbortSignal,
   ) {}
 
-  async writeFile(source: FileSource, fileName: string): Promise<PlainFile> {
+  async writeFile(source: FileSource, fileName: string): Promise<PlainCopy> {
     const file = await this.writeSource(source, fileName);
     this.takenNameKeys.add(getFileNameKey(file.fileName));
     return file;
@@ -48,18 +48,15 @@ export class PlainFileWriter {
   private async writeSource(
     source: FileSource,
     fileName: string,
-  ): Promise<PlainFile> {
+  ): Promise<PlainCopy> {
     if (source.type === 'report') {
       return this.writeReport(source.messageId, source.language, fileName);
     }
-    if (source.type === 'message') {
-      return this.writeCached(source.messageId, source.attachment, fileName);
+    const messageFile = getMessageFile(source);
+    if (messageFile) {
+      return this.writeCached(messageFile, fileName);
     }
     const { attachment } = source;
-    if (attachment.forwardedFrom) {
-      const { messageId, attachmentId: id } = attachment.forwardedFrom;
-      return this.writeCached(messageId, { ...attachment, id }, fileName);
-    }
     return this.decryptFile(
       await this.mailbox.outgoingFiles.openFile(attachment),
       this.getDestination(fileName, attachment.mimeType),
@@ -68,10 +65,9 @@ export class PlainFileWriter {
   }
 
   private writeCached(
-    messageId: string,
-    attachment: Attachment,
+    { messageId, attachment }: MessageFile,
     fileName: string,
-  ): Promise<PlainFile> {
+  ): Promise<PlainCopy> {
     return this.mailbox.attachments.readFile(
       messageId,
       attachment,
@@ -86,19 +82,19 @@ export class PlainFileWriter {
     messageId: string,
     language: string,
     fileName: string,
-  ): Promise<PlainFile> {
+  ): Promise<PlainCopy> {
     const { context } = this.mailbox;
     const bytes = await fetchReport(context, messageId, language, this.signal);
     const destination = this.getDestination(fileName, PDF_MIME_TYPE);
     await context.services.files.writeFile(destination.path, bytes);
-    return destination;
+    return { ...destination, sizeBytes: bytes.length };
   }
 
   private async decryptFile(
     file: SealedFile,
     destination: PlainFile,
     signal: AbortSignal,
-  ): Promise<PlainFile> {
+  ): Promise<PlainCopy> {
     const { files } = this.mailbox.context.services;
     await files.writeFile(destination.path, new Uint8Array());
     for (let index = 0; index < file.chunkCount; index++) {
@@ -109,7 +105,7 @@ export class PlainFileWriter {
     if ((await files.getSize(destination.path)) !== file.sizeBytes) {
       throw new StorageError('io');
     }
-    return destination;
+    return { ...destination, sizeBytes: file.sizeBytes };
   }
 
   private getDestination(requestedName: string, mimeType: string): PlainFile {
