@@ -15,6 +15,15 @@ export function selectDirectory(
   return state.directory[accountId] ?? INITIAL_DIRECTORY_STATE;
 }
 
+export function selectIsFavourite(
+  state: RootState,
+  accountId: string,
+  safeId: string,
+): boolean {
+  const { favourites } = selectDirectory(state, accountId);
+  return favourites.some(entry => entry.safeId === safeId);
+}
+
 export const refreshDirectory = createMailboxThunk(({ directory }) =>
   directory.refreshEntries(),
 );

@@ -5,7 +5,7 @@ export {
   type SearchDocument,
 } from './document';
 export { foldText } from './folding';
-export { getHighlights } from './highlights';
+export { getHighlights, type Highlights } from './highlights';
 export { parseQuery, type QueryWord, type SearchQuery } from './query';
 export { rankLiteralMatches, rankSimilarMatches } from './ranking';
 export { type Fuzziness, getWordFuzziness, matchTerm } from './termMatch';

@@ -63,7 +63,7 @@ export class DirectorySearch extends SnapshotPublisher<DirectorySearchState> {
     };
   }
 
-  /** Publishes the local results. Call `loadNextPage` for the backend's. */
+  /** Publishes the local results. Call `loadFirstPage` for the backend's. */
   setQuery(text: string, kind: DirectoryKind | undefined): void {
     this.cancelRequest();
     this.nextOffset = 0;
@@ -79,6 +79,12 @@ export class DirectorySearch extends SnapshotPublisher<DirectorySearchState> {
       status: isSearchable ? activeStatus : 'idle',
       hasNextPage: isSearchable,
     });
+  }
+
+  async loadFirstPage(): Promise<void> {
+    if (this.nextOffset === 0) {
+      await this.loadNextPage();
+    }
   }
 
   /** Also retries a page that failed. Failures show in the snapshot. */

@@ -1,0 +1,101 @@
+import type { DirectoryEntry } from '@siegelpost/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Card } from '../../components/Card';
+import { SheetLayout } from '../../components/sheets/SheetLayout';
+import { useErrorToast } from '../../hooks/useErrorToast';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectIsFavourite, setFavourite } from '../../reducers/directory';
+import { Text } from '../../styles/Text';
+import { formatAddress } from './address';
+import type { SelectionStatus } from './useRecipientSelection';
+
+interface EntrySheetProps {
+  accountId: string;
+  entry: DirectoryEntry;
+  status: SelectionStatus;
+  onClose: (shouldToggle: boolean) => void;
+}
+
+export function EntrySheet({
+  accountId,
+  entry,
+  status,
+  onClose,
+}: EntrySheetProps): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showError = useErrorToast();
+  const isFavourite = useAppSelector(state =>
+    selectIsFavourite(state, accountId, entry.safeId),
+  );
+
+  const fields = [
+    { label: t('directory.firm'), value: entry.firm },
+    { label: t('directory.address'), value: formatAddress(entry) },
+    { label: t('directory.safeId'), value: entry.safeId },
+  ].filter(({ value }) => value);
+
+  const toggleFavourite = (): void => {
+    dispatch(setFavourite(accountId, entry, !isFavourite)).catch(showError);
+  };
+
+  return (
+    <SheetLayout title={entry.name} text={t(`common.kinds.${entry.kind}`)}>
+      {!entry.reachable && (
+        <Callout
+          tone="danger"
+          icon="email-off-outline"
+          text={t('directory.unreachableText', { name: entry.name })}
+        />
+      )}
+      {entry.similar && (
+        <Callout
+          tone="attention"
+          icon="approximately-equal"
+          text={t('directory.similarText')}
+        />
+      )}
+      <Card>
+        {fields.map(({ label, value }) => (
+          <View key={label} accessible className="gap-0.5 px-4 py-3">
+            <Text size="xs" color="muted">
+              {label}
+            </Text>
+            <Text selectable weight="semibold">
+              {value}
+            </Text>
+          </View>
+        ))}
+      </Card>
+      {status === 'selectable' && (
+        <Button label={t('directory.select')} onPress={() => onClose(true)} />
+      )}
+      {status === 'selected' && (
+        <Button
+          variant="secondary"
+          label={t('directory.deselect')}
+          onPress={() => onClose(true)}
+        />
+      )}
+      <Button
+        variant="secondary"
+        icon={isFavourite ? 'star' : 'star-outline'}
+        label={t(
+          isFavourite ? 'directory.removeFavourite' : 'directory.addFavourite',
+        )}
+        onPress={toggleFavourite}
+      />
+      <Button
+        variant="link"
+        size="small"
+        label={t('common.close')}
+        onPress={() => onClose(false)}
+      />
+    </SheetLayout>
+  );
+}
