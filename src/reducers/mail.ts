@@ -48,6 +48,10 @@ export const loadMessageContent = createMailboxThunk(
   ({ sync }, messageId: string) => sync.contents.loadContent(messageId),
 );
 
+export const readCachedContent = createMailboxThunk(
+  ({ sync }, messageId: string) => sync.contents.readContent(messageId),
+);
+
 export const moveMessages = createMailboxThunk(
   ({ sync }, moves: readonly MessageMove[]) => sync.actions.moveMessages(moves),
 );

@@ -1,4 +1,5 @@
 import {
+  type ActionCreatorWithPreparedPayload,
   createAction,
   type PayloadAction,
   type Reducer,
@@ -8,7 +9,10 @@ import {
 
 export interface SnapshotSlice<Snapshot> {
   reducer: Reducer<Snapshot>;
-  snapshotPublished: (snapshot: Snapshot) => PayloadAction<unknown>;
+  snapshotPublished: ActionCreatorWithPreparedPayload<
+    [Snapshot],
+    { snapshot: Snapshot }
+  >;
 }
 
 type SnapshotsByAccountId<Snapshot> = Readonly<Record<string, Snapshot>>;

@@ -19,6 +19,7 @@ import { useAppSelector } from '../hooks/useStore';
 import type { RootStackParamList } from '../models/navigation';
 import { selectActiveAccount, selectAppPhase } from '../reducers/accounts';
 import { MailLayout } from './MailLayout';
+import { useIncomingFilesRoute } from './useIncomingFilesRoute';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -30,6 +31,7 @@ export function RootStack(): ReactNode {
   const { dismissAllSheets } = useSheets();
 
   useEffect(() => dismissAllSheets, [dismissAllSheets, phase, accountId]);
+  useIncomingFilesRoute(phase === 'mail');
 
   return (
     <Stack.Navigator

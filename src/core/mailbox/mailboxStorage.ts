@@ -2,9 +2,13 @@ import type { Files } from '../../device/files';
 import type { Services } from '../../device/services';
 import { getVaultRowPrefix } from '../vault/vault';
 
+export function getMailboxesDirectory(files: Files): string {
+  return `${files.persistentDirectory}/mailbox`;
+}
+
 /** Holds every sealed file of the mailbox. */
 export function getMailboxDirectory(files: Files, accountId: string): string {
-  return `${files.persistentDirectory}/mailbox/${accountId}`;
+  return `${getMailboxesDirectory(files)}/${accountId}`;
 }
 
 /** Needs no key, so it also cleans up after the secure store lost one. */

@@ -43,6 +43,8 @@ export class SyncLoop extends SnapshotPublisher<SyncStatus> {
   private stepController = new AbortController();
   private isStarted = false;
   private isRunning = false;
+  /** A request that arrives during a failing step still gets its own attempt. */
+  private isRunRequested = false;
   private needsChanges = false;
   private failedRunCount = 0;
   /** Monotonic time before which the failed action is not replayed. */
@@ -84,9 +86,17 @@ export class SyncLoop extends SnapshotPublisher<SyncStatus> {
 
   requestRun(): void {
     this.needsChanges = true;
+    this.isRunRequested = true;
     if (!this.isRunning) {
-      void this.run();
+      void this.runWhileRequested();
     }
+  }
+
+  /** The last failure of the action at the head of the queue. */
+  getFailedReplay(): FailedReplay | null {
+    const { failedReplay } = this.getSnapshot();
+    const [nextAction] = this.store.getSnapshot().actions;
+    return failedReplay?.actionId === nextAction?.id ? failedReplay : null;
   }
 
   /** Runs `task` between two steps. */
@@ -106,33 +116,43 @@ export class SyncLoop extends SnapshotPublisher<SyncStatus> {
     }
   }
 
-  private async run(): Promise<void> {
+  private async runWhileRequested(): Promise<void> {
     this.isRunning = true;
     this.cancelTimer?.();
     let delayMs: number;
-    try {
-      while (
-        (await this.steps.run(() => this.runStep())) ||
-        this.needsChanges
-      ) {
-        this.failedRunCount = 0;
-      }
-      delayMs = this.getIdleDelayMs();
-      const completedRunCount = this.getSnapshot().completedRunCount + 1;
-      this.isRunning = false;
-      this.publish({ syncFailure: null, completedRunCount });
-    } catch (error) {
-      this.isRunning = false;
-      delayMs = this.recordRunFailure(error);
-    }
-    if (this.isStarted && !this.isRunning) {
+    do {
+      delayMs = await this.runSteps();
+    } while (this.isRunRequested);
+    this.isRunning = false;
+    this.resolveRefreshes();
+    if (this.isStarted) {
       const { clock } = this.context.services;
       this.cancelTimer = clock.startTimer(() => this.requestRun(), delayMs);
     }
   }
 
+  /** Never rejects. Resolves with the delay before the next run. */
+  private async runSteps(): Promise<number> {
+    try {
+      while (await this.steps.run(() => this.runStep())) {
+        // Each step decides anew what is most urgent.
+      }
+    } catch (error) {
+      if (!(error instanceof CancelledError)) {
+        this.failedRunCount++;
+        this.publish({ syncFailure: getSyncFailure(error) });
+      }
+      return getRetryDelayMs(error, this.failedRunCount);
+    }
+    this.failedRunCount = 0;
+    const completedRunCount = this.getSnapshot().completedRunCount + 1;
+    this.publish({ syncFailure: null, completedRunCount });
+    return this.getIdleDelayMs();
+  }
+
   /** Resolves with false if there was nothing to do. */
   private async runStep(): Promise<boolean> {
+    this.isRunRequested = false;
     this.stepController = new AbortController();
     const step: StepContext = {
       api: this.context.mailApi,
@@ -199,13 +219,6 @@ export class SyncLoop extends SnapshotPublisher<SyncStatus> {
     }
   }
 
-  /** The last failure of the action at the head of the queue. */
-  getFailedReplay(): FailedReplay | null {
-    const { failedReplay } = this.getSnapshot();
-    const [nextAction] = this.store.getSnapshot().actions;
-    return failedReplay?.actionId === nextAction?.id ? failedReplay : null;
-  }
-
   private getDueAction(): PendingAction | undefined {
     // Without a connection no attempt is made, so an answer stays untried.
     const { connectivity, services } = this.context;
@@ -230,16 +243,6 @@ export class SyncLoop extends SnapshotPublisher<SyncStatus> {
     return replayDelayMs > 0
       ? Math.min(replayDelayMs, SYNC_INTERVAL_MS)
       : SYNC_INTERVAL_MS;
-  }
-
-  /** Returns the delay before the next run. */
-  private recordRunFailure(error: unknown): number {
-    if (!(error instanceof CancelledError)) {
-      this.failedRunCount++;
-      this.publish({ syncFailure: getSyncFailure(error) });
-    }
-    this.resolveRefreshes();
-    return getRetryDelayMs(error, this.failedRunCount);
   }
 
   private resolveRefreshes(): void {
