@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { CorruptDraftNotice } from '../../components/outbox/CorruptDraftNotice';
+import { STATUS_STYLES } from '../../components/outbox/statusStyles';
+import { useSendErrorText } from '../../components/outbox/useSendErrorText';
+import { useActiveAccount } from '../../hooks/useActiveAccount';
+import { useErrorToast } from '../../hooks/useErrorToast';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import {
+  getOutboxStatus,
+  isEditable,
+  type OutboxItem,
+} from '../../models/outbox';
+import { saveDraft, selectOutbox } from '../../reducers/outbox';
+import { Text } from '../../styles/Text';
+
+/** What went wrong with sending or storing the item. */
+export function DraftNotices({ item }: { item: OutboxItem }): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showError = useErrorToast();
+  const getSendErrorText = useSendErrorText();
+  const accountId = useActiveAccount().id;
+  const { draftId, error, saveFailure } = item;
+  const isCorrupt = useAppSelector(state =>
+    selectOutbox(state, accountId).corruptDraftIds.includes(draftId),
+  );
+  const status = getOutboxStatus(item);
+
+  const handleSave = (): void => {
+    dispatch(saveDraft(accountId, draftId)).catch(showError);
+  };
+
+  return (
+    <>
+      {status === 'unsent' && error && (
+        <Callout
+          {...STATUS_STYLES.unsent}
+          isAlert
+          title={t('compose.status.unsent')}
+          text={getSendErrorText(error)}
+        >
+          <Text size="xs" color="danger" className="-mt-2 pl-9">
+            {t('compose.unsentNote')}
+          </Text>
+        </Callout>
+      )}
+      {status === 'unknown' && (
+        <Callout
+          {...STATUS_STYLES.unknown}
+          isAlert
+          title={t('compose.status.unknown')}
+          text={t('compose.unknownText')}
+        />
+      )}
+      {saveFailure && isEditable(item) && (
+        <Callout
+          tone="danger"
+          icon="content-save-alert-outline"
+          isAlert
+          title={t('compose.saveFailure.title')}
+          text={t(`compose.saveFailure.${saveFailure}`)}
+        >
+          <Button
+            variant="secondary"
+            size="small"
+            label={t('common.retry')}
+            onPress={handleSave}
+          />
+        </Callout>
+      )}
+      {isCorrupt && <CorruptDraftNotice draftId={draftId} />}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { useActiveAccount } from '../../hooks/useActiveAccount';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppDispatch } from '../../hooks/useStore';
+import type { OutboxItem } from '../../models/outbox';
+import { selectMessage } from '../../reducers/mail';
+import { listOpened, messageOpened } from '../../reducers/selection';
+import type { AppThunk } from '../../reducers/thunks';
+
+function openCachedMessage(accountId: string, messageId: string): AppThunk {
+  return (dispatch, getState) => {
+    const message = selectMessage(getState(), accountId, messageId);
+    if (message) {
+      dispatch(listOpened({ type: 'folder', folderId: message.folderId }));
+      dispatch(messageOpened(messageId));
+    }
+  };
+}
+
+/** Once the item is sent, leaves Compose for the proof of its delivery. */
+export function useSentRedirect(item: OutboxItem | undefined): void {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const accountId = useActiveAccount().id;
+  const sentMessageId = item?.state === 'sent' ? item.id : null;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (sentMessageId !== null) {
+        navigation.goBack();
+        dispatch(openCachedMessage(accountId, sentMessageId));
+      }
+    }, [accountId, dispatch, navigation, sentMessageId]),
+  );
+}
