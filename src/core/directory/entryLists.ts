@@ -1,4 +1,4 @@
-import type { DirectoryEntry } from '@siegelpost/contract';
+import type { DirectoryEntry, DirectoryKind } from '@siegelpost/contract';
 
 /** Of two entries with one SAFE-ID, the later is kept, at the earlier's index. */
 export function indexBySafeId(
@@ -13,4 +13,12 @@ export function mergeEntries(
   incoming: readonly DirectoryEntry[],
 ): DirectoryEntry[] {
   return [...indexBySafeId([...shown, ...incoming]).values()];
+}
+
+/** Without `kind`, every entry passes. */
+export function hasKind(
+  entry: DirectoryEntry,
+  kind: DirectoryKind | undefined,
+): boolean {
+  return kind === undefined || entry.kind === kind;
 }

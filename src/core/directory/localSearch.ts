@@ -15,6 +15,7 @@ import {
 import { uniqBy } from 'es-toolkit';
 import Fuse from 'fuse.js';
 
+import { hasKind } from './entryLists';
 import { TermIndex } from './termIndex';
 
 const MIN_CORRECTED_WORD_LENGTH = 6;
@@ -28,13 +29,6 @@ function getTermIndex(entries: readonly DirectoryEntry[]): TermIndex {
   const index = indexesByList.get(entries) ?? new TermIndex(entries);
   indexesByList.set(entries, index);
   return index;
-}
-
-function hasKind(
-  entry: DirectoryEntry,
-  kind: DirectoryKind | undefined,
-): boolean {
-  return kind === undefined || entry.kind === kind;
 }
 
 /** Searches entries on the device by the same rules as the backend. */
