@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { uuidSchema } from './identifiers';
+
 export const attachmentSchema = z.object({
   id: z.string(),
   fileName: z.string(),
@@ -8,6 +10,18 @@ export const attachmentSchema = z.object({
   sha256: z.string(),
 });
 export type Attachment = z.infer<typeof attachmentSchema>;
+
+const byteCountSchema = z
+  .string()
+  .regex(/^\d+$/, 'Expected a number of bytes')
+  .transform(Number);
+
+/** The first part has `size`; every later part has `id` and `offset`. */
+export const uploadQuerySchema = z.object({
+  size: byteCountSchema.optional(),
+  id: uuidSchema.optional(),
+  offset: byteCountSchema.optional(),
+});
 
 export const uploadStatusSchema = z.object({
   id: z.string(),

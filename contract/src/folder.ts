@@ -14,6 +14,8 @@ export const folderSchema = z.object({
 export type Folder = z.infer<typeof folderSchema>;
 export type FolderType = Folder['type'];
 
+export const folderQuerySchema = z.object({ parent: uuidSchema.optional() });
+
 export const folderNameSchema = createTextSchema(1, MAX_NAME_LENGTH).trim();
 
 export const createFolderRequestSchema = z.object({

@@ -5,6 +5,7 @@ import { attachmentSchema } from './attachment';
 import { directoryKindSchema } from './directory';
 import { folderSchema } from './folder';
 import { uuidSchema } from './identifiers';
+import { DEFAULT_MESSAGE_PAGE_SIZE, MAX_MESSAGE_PAGE_SIZE } from './limits';
 import { daySchema, timestampSchema } from './time';
 
 const recipientSchema = z.object({
@@ -49,11 +50,25 @@ export const messageSchema = messageSummarySchema.extend({
 });
 export type Message = z.infer<typeof messageSchema>;
 
+export const messageQuerySchema = z.object({
+  folder: uuidSchema,
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(MAX_MESSAGE_PAGE_SIZE)
+    .default(DEFAULT_MESSAGE_PAGE_SIZE),
+  cursor: z.string().optional(),
+});
+export type MessageQuery = z.infer<typeof messageQuerySchema>;
+
 export const messagePageSchema = z.object({
   messages: z.array(messageSummarySchema),
   nextCursor: z.string().nullable(),
 });
 export type MessagePage = z.infer<typeof messagePageSchema>;
+
+export const changesQuerySchema = z.object({ since: z.string().optional() });
 
 export const changesSchema = z.object({
   cursor: z.string(),

@@ -10,8 +10,11 @@ export const transferRequestSchema = z.object({
 
 export const transferSchema = z.object({
   id: z.string(),
+  /** In the directory's letter case. */
+  safeId: z.string(),
   expiresAt: timestampSchema,
 });
+export type Transfer = z.infer<typeof transferSchema>;
 
 export const transferContentSchema = z.object({ ciphertext: z.base64() });
 

@@ -12,6 +12,7 @@ import {
 const DEVELOPMENT_DATABASE_NAME = 'siegelpost_dev';
 
 export interface TemporaryDatabase {
+  name: string;
   url: string;
   drop: () => Promise<void>;
 }
@@ -46,7 +47,10 @@ export async function runQuery<Row extends QueryResultRow>(
 }
 
 /** Creates the database `name` unless it exists, and resolves with its URL. */
-export async function ensureDatabase(name: string): Promise<string> {
+export async function ensureDatabase(
+  name: string,
+  templateName: string = 'template0',
+): Promise<string> {
   const url = getMaintenanceUrl();
   const existing = await runQuery(
     url,
@@ -56,7 +60,7 @@ export async function ensureDatabase(name: string): Promise<string> {
   if (existing.length === 0) {
     await runQuery(
       url,
-      `create database ${escapeIdentifier(name)} template template0 encoding 'UTF8'`,
+      `create database ${escapeIdentifier(name)} template ${escapeIdentifier(templateName)} encoding 'UTF8'`,
     );
   }
   url.pathname = `/${name}`;
@@ -70,9 +74,12 @@ export async function dropDatabase(name: string): Promise<void> {
   );
 }
 
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+export async function createTemporaryDatabase(
+  templateName?: string,
+): Promise<TemporaryDatabase> {
   const name = `siegelpost_test_${randomBytes(6).toString('hex')}`;
-  return { url: await ensureDatabase(name), drop: () => dropDatabase(name) };
+  const url = await ensureDatabase(name, templateName);
+  return { name, url, drop: () => dropDatabase(name) };
 }
 
 /** Rejects with `DatabaseSetupError` unless tests can create databases. */

@@ -1,0 +1,4 @@
+import { reportFatalError } from '../reportFatalError';
+import { createProgram } from './program';
+
+createProgram().parseAsync().catch(reportFatalError);

@@ -1,0 +1,7 @@
+export const SECOND_MS = 1_000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+
+export function addDuration(time: Date, durationMs: number): Date {
+  return new Date(time.getTime() + durationMs);
+}

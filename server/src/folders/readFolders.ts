@@ -1,0 +1,79 @@
+import type { Folder, FolderType } from '@siegelpost/contract';
+import { type RawBuilder, sql } from 'kysely';
+
+import type { ServerContext } from '../context';
+import { ApiError } from '../http/apiError';
+
+const TYPE_ORDER: FolderType[] = ['inbox', 'sent', 'drafts', 'trash', 'custom'];
+const nameCollator = new Intl.Collator('de', { numeric: true });
+
+export function getFolderNameLabel(folderId: string): string {
+  return `folder-name/${folderId}`;
+}
+
+function compareFolders(a: Folder, b: Folder): number {
+  return (
+    TYPE_ORDER.indexOf(a.type) - TYPE_ORDER.indexOf(b.type) ||
+    nameCollator.compare(a.name, b.name)
+  );
+}
+
+/** Lists system folders first, then custom folders by name. */
+export async function listFolders(
+  { db, cipher }: ServerContext,
+  mailboxId: number,
+  filter: { id?: string; parent_id?: string | null } = {},
+): Promise<Folder[]> {
+  const unreadCount = sql<number>`(
+    select count(*)::integer from message_copies
+    where folder_id = folders.id and not is_read
+  )`;
+  const rows = await db
+    .selectFrom('folders')
+    .selectAll()
+    .select(unreadCount.as('unread_count'))
+    .where(eb => eb.and({ ...filter, mailbox_id: mailboxId }))
+    .orderBy('id')
+    .execute();
+  return rows
+    .map(row => ({
+      id: row.id,
+      parentId: row.parent_id,
+      name: cipher.decryptJson(
+        getFolderNameLabel(row.id),
+        row.encrypted_name,
+      ) as string,
+      type: row.type,
+      unreadCount: row.unread_count,
+    }))
+    .sort(compareFolders);
+}
+
+/** `missingCode` is `not_found` for a read and `folder_missing` for a write. */
+export async function getFolderType(
+  { db }: ServerContext,
+  mailboxId: number,
+  id: string,
+  missingCode: 'not_found' | 'folder_missing',
+): Promise<FolderType> {
+  const folder = await db
+    .selectFrom('folders')
+    .select('type')
+    .where('mailbox_id', '=', mailboxId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!folder) {
+    throw new ApiError(missingCode, `Folder ${id} is not in this mailbox`);
+  }
+  return folder.type;
+}
+
+/** A subquery for the id of one of a mailbox's system folders. */
+export function selectSystemFolderId(
+  mailboxId: number,
+  type: 'inbox' | 'sent' | 'trash',
+): RawBuilder<string> {
+  return sql`(
+    select id from folders where mailbox_id = ${mailboxId} and type = ${type}
+  )`;
+}
