@@ -40,6 +40,12 @@ module.exports = defineConfig(
     languageOptions: { sourceType: 'commonjs', globals: globals.node },
   },
   {
+    files: ['index.js'],
+    plugins: { react },
+    languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
+    rules: { 'react/jsx-uses-vars': 'error' },
+  },
+  {
     files: ['server/src/transferPage/**/*.js'],
     languageOptions: { globals: globals.browser },
   },
