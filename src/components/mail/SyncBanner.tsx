@@ -1,0 +1,70 @@
+import { clsx } from 'clsx';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { useActiveMail } from '../../hooks/useActiveMail';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useQueueFailure } from '../../hooks/useQueueFailure';
+import { isAnswer, type PendingAction } from '../../models/pendingAction';
+import { Icon } from '../../styles/Icon';
+import { Text } from '../../styles/Text';
+import { TONES } from '../../styles/tones';
+import { FAILURE_STYLES } from './failureStyles';
+
+function getQueueSummary(
+  actions: readonly PendingAction[],
+  t: TFunction,
+): string {
+  if (actions.length === 0) {
+    return t('queue.showingSavedMail');
+  }
+  const answerCount = actions.filter(isAnswer).length;
+  const otherCount = actions.length - answerCount;
+  if (answerCount === 0) {
+    return t('queue.actionsWaiting', { count: otherCount });
+  }
+  const answers = t('queue.answersNotSent', { count: answerCount });
+  return otherCount === 0
+    ? answers
+    : t('queue.answersAndMore', { answers, count: otherCount });
+}
+
+/** Says why the mailbox is not up to date, and counts the waiting actions. */
+export function SyncBanner(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const failure = useQueueFailure();
+  const actions = useActiveMail(mail => mail.pendingActions);
+  if (!failure) {
+    return null;
+  }
+  const { tone, icon } = FAILURE_STYLES[failure];
+  const { background, color } = TONES[tone];
+  const title = t(`queue.failures.${failure}.title`);
+  const summary = getQueueSummary(actions, t);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${title}, ${summary}`}
+      aria-live="polite"
+      onPress={() => navigation.navigate('PendingActions')}
+      className={clsx(
+        'min-h-11 flex-row items-center gap-2 py-1.5 pl-4 pr-3 active:opacity-60',
+        background,
+      )}
+    >
+      <Icon name={icon} size={20} color={color} />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text weight="bold" color={color}>
+          {title}
+        </Text>
+        <Text size="xs" color={color} className="shrink">
+          {summary}
+        </Text>
+      </View>
+      <Icon name="chevron-right" size={20} color={color} />
+    </Pressable>
+  );
+}

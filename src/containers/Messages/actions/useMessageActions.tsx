@@ -1,0 +1,148 @@
+import type { Folder } from '@siegelpost/contract';
+import { uniq } from 'es-toolkit';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getFolderName } from '../../../components/mail/folderLabels';
+import { useSheets } from '../../../components/sheets/useSheets';
+import { showToast } from '../../../components/Toast';
+import { useActiveAccount } from '../../../hooks/useActiveAccount';
+import { useActiveMail } from '../../../hooks/useActiveMail';
+import { useErrorToast } from '../../../hooks/useErrorToast';
+import { useAppDispatch } from '../../../hooks/useStore';
+import type { MailMessage } from '../../../models/mail';
+import {
+  markMessagesRead,
+  moveMessages,
+  trashMessages,
+} from '../../../reducers/mail';
+import {
+  messagesDeselected,
+  multiSelectEnded,
+} from '../../../reducers/selection';
+import type { MessageAction } from './ActionButton';
+import { MoveSheet } from './MoveSheet';
+import { usePermanentDeletion } from './usePermanentDeletion';
+
+type Messages = readonly MailMessage[];
+
+export type GetMessageActions = (
+  messages: Messages,
+) => Record<'toggleRead' | 'move' | 'trash', MessageAction>;
+
+function getIds(messages: Messages): string[] {
+  return messages.map(({ id }) => id);
+}
+
+/** The actions that a swipe, a selection and the open message all offer. */
+export function useMessageActions(): GetMessageActions {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { showSheet } = useSheets();
+  const showError = useErrorToast();
+  const deletePermanently = usePermanentDeletion();
+  const { id: accountId } = useActiveAccount();
+  const trashFolderId = useActiveMail(
+    mail => mail.folders.find(({ type }) => type === 'trash')?.id,
+  );
+
+  return useMemo(() => {
+    async function undoMove(messages: Messages): Promise<void> {
+      const moves = messages.map(({ id, folderId }) => ({
+        messageId: id,
+        folderId,
+      }));
+      await dispatch(moveMessages(accountId, moves));
+    }
+
+    function finishMove(messages: Messages, folderName: string): void {
+      dispatch(messagesDeselected(getIds(messages)));
+      showToast({
+        text: t('messages.moved', { count: messages.length, folderName }),
+        action: {
+          label: t('messages.undo'),
+          onPress: () => void undoMove(messages).catch(showError),
+        },
+      });
+    }
+
+    async function moveToChosenFolder(messages: Messages): Promise<void> {
+      const folderIds = uniq(messages.map(({ folderId }) => folderId));
+      const target = await showSheet<Folder>(close => (
+        <MoveSheet
+          messageCount={messages.length}
+          currentFolderId={folderIds.length === 1 ? folderIds[0] : undefined}
+          onClose={close}
+        />
+      ));
+      if (!target) {
+        return;
+      }
+      const movable = messages.filter(({ folderId }) => folderId !== target.id);
+      const moves = movable.map(({ id }) => ({
+        messageId: id,
+        folderId: target.id,
+      }));
+      await dispatch(moveMessages(accountId, moves));
+      finishMove(movable, getFolderName(target, t));
+    }
+
+    async function moveToTrash(messages: Messages): Promise<void> {
+      await dispatch(trashMessages(accountId, getIds(messages)));
+      finishMove(messages, t('folders.names.trash'));
+    }
+
+    async function markRead(messages: Messages, read: boolean): Promise<void> {
+      const ids = getIds(messages);
+      await dispatch(markMessagesRead(accountId, ids, read));
+      // An open message counts as read, so marking it unread closes it.
+      dispatch(read ? multiSelectEnded() : messagesDeselected(ids));
+    }
+
+    function getReadAction(messages: Messages): MessageAction {
+      const read = messages.some(message => !message.read);
+      return {
+        icon: read ? 'email-open-outline' : 'email-mark-as-unread',
+        label: t(`messages.actions.${read ? 'read' : 'unread'}`),
+        fullLabel: t(`messages.actions.${read ? 'markRead' : 'markUnread'}`),
+        onPress: () => void markRead(messages, read).catch(showError),
+      };
+    }
+
+    /** Deletes only if every message is in the trash already. */
+    function getTrashAction(messages: Messages): MessageAction {
+      const movable = messages.filter(each => each.folderId !== trashFolderId);
+      if (messages.length > 0 && movable.length === 0) {
+        return {
+          icon: 'delete-forever-outline',
+          label: t('messages.actions.delete'),
+          onPress: () => void deletePermanently(messages).catch(showError),
+        };
+      }
+      return {
+        icon: 'trash-can-outline',
+        label: t('messages.actions.trash'),
+        fullLabel: t('messages.actions.moveToTrash'),
+        onPress: () => void moveToTrash(movable).catch(showError),
+      };
+    }
+
+    return messages => ({
+      toggleRead: getReadAction(messages),
+      move: {
+        icon: 'folder-move-outline',
+        label: t('messages.actions.move'),
+        onPress: () => void moveToChosenFolder(messages).catch(showError),
+      },
+      trash: getTrashAction(messages),
+    });
+  }, [
+    accountId,
+    deletePermanently,
+    dispatch,
+    showError,
+    showSheet,
+    t,
+    trashFolderId,
+  ]);
+}

@@ -1,0 +1,58 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSheets } from '../../../components/sheets/useSheets';
+import { showToast } from '../../../components/Toast';
+import { isOpenReceipt } from '../../../core/sync/messageIndex';
+import { useActiveAccount } from '../../../hooks/useActiveAccount';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import type { MailMessage } from '../../../models/mail';
+import { selectIsOffline } from '../../../reducers/connection';
+import { deleteMessages } from '../../../reducers/mail';
+import { messagesDeselected } from '../../../reducers/selection';
+
+type DeletePermanently = (messages: readonly MailMessage[]) => Promise<void>;
+
+function isUnansweredOnServer(message: MailMessage): boolean {
+  return isOpenReceipt(message) || message.isAnswerPending === true;
+}
+
+/** Deletes messages from the trash after a confirmation. */
+export function usePermanentDeletion(): DeletePermanently {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { askConfirmation } = useSheets();
+  const { id: accountId } = useActiveAccount();
+  const isOffline = useAppSelector(selectIsOffline);
+
+  return useCallback(
+    async messages => {
+      if (isOffline) {
+        showToast({ text: t('messages.deletion.offline'), isError: true });
+        return;
+      }
+      const count = messages.length;
+      const unansweredCount = messages.filter(isUnansweredOnServer).length;
+      const isConfirmed = await askConfirmation({
+        title: t('messages.deletion.title', { count }),
+        text: t('messages.deletion.text', {
+          count,
+          subject: messages[0]?.subject,
+        }),
+        warning:
+          unansweredCount > 0
+            ? t('messages.deletion.unanswered', { count: unansweredCount })
+            : undefined,
+        confirmLabel: t('messages.deletion.confirm'),
+        isDestructive: true,
+      });
+      if (isConfirmed) {
+        const ids = messages.map(({ id }) => id);
+        await dispatch(deleteMessages(accountId, ids));
+        dispatch(messagesDeselected(ids));
+        showToast({ text: t('messages.deletion.done', { count }) });
+      }
+    },
+    [accountId, askConfirmation, dispatch, isOffline, t],
+  );
+}

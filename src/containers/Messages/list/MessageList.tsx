@@ -1,0 +1,91 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { getLegalDay } from '@siegelpost/contract';
+import { type ReactNode, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findFolderName } from '../../../components/mail/folderLabels';
+import { getDayPosition } from '../../../core/mail/dayGroups';
+import { getReceiptStatus } from '../../../core/mail/receiptStatus';
+import { useActiveMail } from '../../../hooks/useActiveMail';
+import { useMailboxRefresh } from '../../../hooks/useMailboxRefresh';
+import { usePaneLayout } from '../../../hooks/usePaneLayout';
+import { useQueueFailure } from '../../../hooks/useQueueFailure';
+import { useServerTime } from '../../../hooks/useServerTime';
+import { useAppSelector } from '../../../hooks/useStore';
+import type { MailMessage } from '../../../models/mail';
+import { useMessageActions } from '../actions/useMessageActions';
+import { ListFooter } from './ListFooter';
+import { ListWarnings } from './ListWarnings';
+import { MessageListItem } from './MessageListItem';
+import type { ListedMessages } from './useListedMessages';
+import { useScrollRestoration } from './useScrollRestoration';
+
+interface MessageListProps {
+  list: ListedMessages;
+  /** Null outside multi-select mode. */
+  checkedIds: ReadonlySet<string> | null;
+}
+
+function getMessageId(message: MailMessage): string {
+  return message.id;
+}
+
+export function MessageList({ list, checkedIds }: MessageListProps): ReactNode {
+  const { messages, spansFolders } = list;
+  const { t } = useTranslation();
+  const getActions = useMessageActions();
+  const scrollProps = useScrollRestoration(list.key);
+  const { isRefreshing, startRefresh } = useMailboxRefresh();
+  const today = getLegalDay(useServerTime());
+  const isQueueBlocked = useQueueFailure() !== null;
+  const isSinglePane = usePaneLayout() === 'single';
+  const openMessageId = useAppSelector(state => state.selection.messageId);
+  const folders = useActiveMail(mail => mail.folders);
+  const [swipedId, setSwipedId] = useState<string | null>(null);
+
+  const handleSwipedChange = useCallback((id: string, isSwiped: boolean) => {
+    setSwipedId(previousId => {
+      const otherId = previousId === id ? null : previousId;
+      return isSwiped ? id : otherId;
+    });
+  }, []);
+
+  const renderItem: ListRenderItem<MailMessage> = ({ item, index }) => (
+    <MessageListItem
+      {...getDayPosition(item, messages[index - 1], messages[index + 1])}
+      message={item}
+      today={today}
+      receiptStatus={getReceiptStatus(item, isQueueBlocked)}
+      folderName={
+        spansFolders ? findFolderName(folders, item.folderId, t) : undefined
+      }
+      isOpen={!isSinglePane && !checkedIds && item.id === openMessageId}
+      isChecked={checkedIds?.has(item.id)}
+      isSwiped={item.id === swipedId}
+      getActions={getActions}
+      onSwipedChange={handleSwipedChange}
+    />
+  );
+
+  return (
+    <FlashList
+      {...scrollProps}
+      data={messages}
+      renderItem={renderItem}
+      keyExtractor={getMessageId}
+      refreshing={isRefreshing}
+      onRefresh={startRefresh}
+      onScroll={() => setSwipedId(null)}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={ListWarnings}
+      ListFooterComponent={
+        <ListFooter
+          kind={list.kind}
+          isEmpty={messages.length === 0}
+          isComplete={list.isComplete}
+        />
+      }
+    />
+  );
+}

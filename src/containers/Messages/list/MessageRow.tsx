@@ -1,0 +1,159 @@
+import { clsx } from 'clsx';
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Avatar } from '../../../components/Avatar';
+import { Badge } from '../../../components/Badge';
+import {
+  isOutgoing,
+  listCorrespondents,
+} from '../../../core/mail/correspondents';
+import type { ReceiptStatus } from '../../../core/mail/receiptStatus';
+import { useFormats } from '../../../hooks/useFormats';
+import { useAppDispatch } from '../../../hooks/useStore';
+import type { MailMessage } from '../../../models/mail';
+import {
+  messageCheckToggled,
+  messageOpened,
+} from '../../../reducers/selection';
+import { Icon, type IconName } from '../../../styles/Icon';
+import { Text } from '../../../styles/Text';
+import type { MessageAction } from '../actions/ActionButton';
+import { RECEIPT_STYLES } from '../receipt/receiptStyles';
+
+export interface MessageRowState {
+  message: MailMessage;
+  receiptStatus: ReceiptStatus | null;
+  /** Set in lists that span folders. */
+  folderName: string | undefined;
+  /** The message is shown in the pane beside the list. */
+  isOpen: boolean;
+  /** Undefined outside multi-select mode. */
+  isChecked: boolean | undefined;
+  isSwiped: boolean;
+}
+
+interface MessageRowProps extends MessageRowState {
+  /** Offered to screen readers in place of the swipe gestures. */
+  actions: MessageAction[];
+}
+
+function Checkbox({ isChecked }: { isChecked: boolean }): ReactNode {
+  return isChecked ? (
+    <Avatar icon="check-bold" tone="accent" />
+  ) : (
+    <View className="m-1.5 h-7 w-7 rounded-full border-2 border-muted" />
+  );
+}
+
+function Detail({ icon, text }: { icon?: IconName; text: string }): ReactNode {
+  return (
+    <View className="max-w-full flex-row items-center gap-0.5">
+      {icon && <Icon name={icon} size={14} color="muted" />}
+      <Text size="xs" color="muted" numberOfLines={1} className="shrink">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function MessageRow({
+  message,
+  receiptStatus,
+  folderName,
+  isOpen,
+  isChecked,
+  isSwiped,
+  actions,
+}: MessageRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateTime, formatNumber, formatTime } = useFormats();
+  const dispatch = useAppDispatch();
+  const { id, subject, read, sentAt, attachmentCount } = message;
+  const isSelecting = isChecked !== undefined;
+  const parties = listCorrespondents(message);
+  const names = parties.map(party => party.displayName).join(', ');
+  const title = isOutgoing(message) ? t('messages.row.to', { names }) : names;
+  const reference = message.otherReference ?? message.ownReference;
+  const receiptBadge = receiptStatus && {
+    ...RECEIPT_STYLES[receiptStatus],
+    label: t(`receipts.status.${receiptStatus}`),
+  };
+  const label = compact([
+    !read && t('messages.row.unread'),
+    title,
+    subject,
+    reference,
+    formatDateTime(sentAt),
+    attachmentCount > 0 &&
+      t('messages.row.attachments', { count: attachmentCount }),
+    receiptBadge?.label,
+    folderName && t('folders.inParent', { name: folderName }),
+    isOpen && t('folders.selected'),
+  ]).join(', ');
+
+  return (
+    <Pressable
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-label={label}
+      aria-checked={isChecked}
+      accessibilityActions={actions.map(action => ({
+        name: action.label,
+        label: action.fullLabel ?? action.label,
+      }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        actions.find(each => each.label === nativeEvent.actionName)?.onPress()
+      }
+      disabled={isSwiped}
+      onPress={() =>
+        dispatch(isSelecting ? messageCheckToggled(id) : messageOpened(id))
+      }
+      onLongPress={() => dispatch(messageCheckToggled(id))}
+      className={clsx(
+        'flex-row gap-3 px-4 py-3 active:bg-inset',
+        isOpen || isChecked ? 'bg-info-tint' : 'bg-surface',
+      )}
+    >
+      {isSelecting ? (
+        <Checkbox isChecked={isChecked} />
+      ) : (
+        <Avatar
+          name={parties[0]?.displayName}
+          kind={parties[0]?.kind}
+          tone={isOpen ? 'surface' : 'neutral'}
+        />
+      )}
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-1.5">
+          {!read && <View className="h-2 w-2 rounded-full bg-info" />}
+          <Text
+            size="base"
+            weight={read ? 'medium' : 'extrabold'}
+            numberOfLines={1}
+            className="flex-1"
+          >
+            {title}
+          </Text>
+          <Text size="xs" color="muted">
+            {formatTime(sentAt)}
+          </Text>
+        </View>
+        <Text weight={read ? 'medium' : 'bold'} numberOfLines={1}>
+          {subject}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          {reference ? <Detail text={reference} /> : null}
+          {attachmentCount > 0 && (
+            <Detail icon="paperclip" text={formatNumber(attachmentCount)} />
+          )}
+          {folderName ? (
+            <Detail icon="folder-outline" text={folderName} />
+          ) : null}
+          {receiptBadge && <Badge {...receiptBadge} className="ml-auto" />}
+        </View>
+      </View>
+    </Pressable>
+  );
+}

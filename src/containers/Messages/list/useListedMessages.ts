@@ -1,0 +1,77 @@
+import { useMemo } from 'react';
+
+import { isMailboxComplete } from '../../../core/mail/completeness';
+import { filterMessages } from '../../../core/mail/messageFilters';
+import { useActiveMail } from '../../../hooks/useActiveMail';
+import { useSelectedFolder } from '../../../hooks/useSelectedFolder';
+import { useAppSelector } from '../../../hooks/useStore';
+import type { MailMessage } from '../../../models/mail';
+import type { MessageFilter } from '../../../models/selection';
+import { useMessageSearch } from './useMessageSearch';
+
+const NO_MESSAGES: readonly MailMessage[] = [];
+
+/** A filter stands for the selected folder under that filter. */
+export type ListKind =
+  MessageFilter | 'openReceipts' | 'searchPrompt' | 'searchResults';
+
+export interface ListedMessages {
+  kind: ListKind;
+  /** Changes when the user asks for other rows, not when the rows change. */
+  key: string;
+  messages: readonly MailMessage[];
+  spansFolders: boolean;
+  /** False while rows can be missing because they are not loaded yet. */
+  isComplete: boolean;
+}
+
+function useFolderMessages(): ListedMessages {
+  const folder = useSelectedFolder();
+  const filter = useAppSelector(state => state.selection.filter);
+  const openMessageId = useAppSelector(state => state.selection.messageId);
+  const allMessages = useActiveMail(
+    mail => folder && mail.messages.byFolderId.get(folder.id),
+  );
+  const incompleteFolderIds = useActiveMail(mail => mail.incompleteFolderIds);
+  const messages = useMemo(
+    () => filterMessages(allMessages ?? NO_MESSAGES, filter, openMessageId),
+    [allMessages, filter, openMessageId],
+  );
+  return {
+    kind: filter,
+    key: `${folder?.id}/${filter}`,
+    messages,
+    spansFolders: false,
+    isComplete: !!folder && !incompleteFolderIds.includes(folder.id),
+  };
+}
+
+/** The rows of the list pane: search results, open receipts or a folder. */
+export function useListedMessages(): ListedMessages {
+  const listType = useAppSelector(state => state.selection.list.type);
+  const query = useAppSelector(state => state.selection.searchQuery?.trim());
+  const folderMessages = useFolderMessages();
+  const matches = useMessageSearch(query ?? '');
+  const openReceipts = useActiveMail(mail => mail.messages.openReceipts);
+  const isComplete = useActiveMail(isMailboxComplete);
+
+  if (query !== undefined) {
+    return {
+      kind: matches ? 'searchResults' : 'searchPrompt',
+      key: `search/${query}`,
+      messages: matches ?? NO_MESSAGES,
+      spansFolders: true,
+      isComplete: !matches || isComplete,
+    };
+  }
+  if (listType === 'openReceipts') {
+    return {
+      kind: listType,
+      key: listType,
+      messages: openReceipts,
+      spansFolders: true,
+      isComplete,
+    };
+  }
+  return folderMessages;
+}

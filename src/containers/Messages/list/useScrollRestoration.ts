@@ -1,0 +1,49 @@
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { type RefObject, useEffect, useRef } from 'react';
+
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import type { MailMessage } from '../../../models/mail';
+import { listScrolled } from '../../../reducers/selection';
+import { useInitialSelector } from '../useInitialSelector';
+
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
+
+type ScrollProps = Partial<FlashListProps<MailMessage>> & {
+  ref: RefObject<FlashListRef<MailMessage> | null>;
+};
+
+/**
+ * List props that restore the scroll position when a layout change remounts
+ * the list, and return to the top when `listKey` changes.
+ */
+export function useScrollRestoration(listKey: string): ScrollProps {
+  const dispatch = useAppDispatch();
+  const listRef = useRef<FlashListRef<MailMessage>>(null);
+  const previousKeyRef = useRef(listKey);
+  const initialIndex = useInitialSelector(
+    state => state.selection.firstVisibleRowIndex,
+  );
+  const isAtTop = useAppSelector(
+    state => state.selection.firstVisibleRowIndex === 0,
+  );
+
+  useEffect(() => {
+    if (previousKeyRef.current !== listKey) {
+      previousKeyRef.current = listKey;
+      listRef.current?.scrollToTop();
+    }
+  }, [listKey]);
+
+  return {
+    ref: listRef,
+    initialScrollIndex: initialIndex > 0 ? initialIndex : undefined,
+    // Anchored at the top, new mail would arrive above the visible rows.
+    maintainVisibleContentPosition: { disabled: isAtTop },
+    viewabilityConfig: VIEWABILITY_CONFIG,
+    onViewableItemsChanged: ({ viewableItems: [firstItem] }) => {
+      if (firstItem) {
+        dispatch(listScrolled(firstItem.index ?? 0));
+      }
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import { foldText } from '@siegelpost/contract/search';
+import { chunk } from 'es-toolkit';
+
+import type { Clock } from '../../device/clock';
+import type { MailMessage, MessageIndex } from '../../models/mail';
+import { throwIfCancelled } from '../state/cancellation';
+import { compareNewestFirst } from '../sync/messageIndex';
+import { listCorrespondents } from './correspondents';
+
+const BATCH_SIZE = 200;
+const MAX_TASK_DURATION_MS = 12;
+
+const NUMBER_WITH_SPACING = /\s*(\d+)\s*/g;
+/** A file reference such as "12 o 4711/26" is one term; so is each other word. */
+const QUERY_TERM = /\d+(?:\s*(?:\p{L}{1,3}|[./-])\s*\d+)*|\p{L}+/gu;
+
+/** Rows are immutable, so a key stays valid for as long as its row exists. */
+const searchKeys = new WeakMap<MailMessage, string>();
+
+function removeNumberSpacing(text: string): string {
+  return text.replace(NUMBER_WITH_SPACING, '$1');
+}
+
+function createSearchKey(message: MailMessage): string {
+  const fields = [
+    message.subject,
+    message.ownReference,
+    message.otherReference,
+    ...listCorrespondents(message).map(({ displayName }) => displayName),
+  ];
+  return removeNumberSpacing(foldText(fields.join('|')));
+}
+
+function matchesTerms(message: MailMessage, terms: string[]): boolean {
+  const key = searchKeys.get(message) ?? createSearchKey(message);
+  searchKeys.set(message, key);
+  return terms.every(term => key.includes(term));
+}
+
+/** A query without letters or digits, such as "§", is searched as it is. */
+function parseQuery(query: string): string[] {
+  const text = foldText(query.trim());
+  return (text.match(QUERY_TERM) ?? [text]).map(removeNumberSpacing);
+}
+
+/**
+ * Finds the messages of all folders that contain every term of `query`, newest
+ * first. Yields to the event loop between batches, and rejects with
+ * `CancelledError` once `signal` aborts.
+ */
+export async function searchMessages(
+  index: MessageIndex,
+  query: string,
+  { clock, signal }: { clock: Clock; signal: AbortSignal },
+): Promise<MailMessage[]> {
+  const terms = parseQuery(query);
+  const batches = [...index.byFolderId.values()].flatMap(messages =>
+    chunk(messages, BATCH_SIZE),
+  );
+  const matches: MailMessage[] = [];
+  let taskStartTime = clock.getMonotonicTime();
+  for (const batch of batches) {
+    matches.push(...batch.filter(message => matchesTerms(message, terms)));
+    if (clock.getMonotonicTime() - taskStartTime > MAX_TASK_DURATION_MS) {
+      await new Promise<void>(resolve => clock.startTimer(resolve, 0));
+      throwIfCancelled(signal);
+      taskStartTime = clock.getMonotonicTime();
+    }
+  }
+  return matches.sort(compareNewestFirst);
+}
