@@ -1,13 +1,12 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { Attachment } from '@siegelpost/contract';
-import { maxBy } from 'es-toolkit';
 
-import { INITIAL_MESSAGE_FILES } from '../core/attachments/attachmentCache';
+import { INITIAL_MESSAGE_FILES } from '../core/attachments/attachmentsPublisher';
 import { FileAccess } from '../core/attachments/fileAccess';
 import { claimShareBackHint } from '../core/attachments/shareBackHint';
 import type { Core } from '../core/createCore';
 import type {
   AttachmentsState,
+  FileExport,
   FileState,
   MessageFile,
   MessageFiles,
@@ -49,17 +48,13 @@ export function selectReceivedBytes(
   return fileState?.status === 'cached' ? file.attachment.sizeBytes : 0;
 }
 
-/** The message, of any mailbox, from which a file last went to another app. */
-export const selectLastExport = createSelector(
-  (state: RootState) => state.attachments,
-  snapshots => {
-    const lastExports = Object.entries(snapshots).flatMap(
-      ([accountId, { lastExport }]) =>
-        lastExport ? [{ accountId, ...lastExport }] : [],
-    );
-    return maxBy(lastExports, ({ exportedAt }) => exportedAt) ?? null;
-  },
-);
+/** The message from which a file last went to another app. */
+export function selectLastExport(
+  state: RootState,
+  accountId: string,
+): FileExport | null {
+  return state.attachments[accountId]?.lastExport ?? null;
+}
 
 export const loadFileStates = createMailboxThunk(
   ({ attachments }, messageId: string, files: readonly Attachment[]) =>

@@ -11,7 +11,7 @@ import { createMessageFile } from '../../models/attachments';
 import type { PreviewSource, ScreenProps } from '../../models/navigation';
 import { getServerTime } from '../../reducers/connection';
 import { loadMessageContent } from '../../reducers/mail';
-import { selectDraftAttachments } from '../../reducers/outbox';
+import { selectOutboxItem } from '../../reducers/outbox';
 import { type PreviewEntry, PreviewPager } from './PreviewPager';
 
 type SourceOf<Type> = Extract<PreviewSource, { type: Type }>;
@@ -53,12 +53,12 @@ function DraftPreview({
   attachmentIndex,
 }: SourceOf<'draft'>): ReactNode {
   const account = useActiveAccount();
-  const attachments = useAppSelector(state =>
-    selectDraftAttachments(state, account.id, draftId),
+  const attachments = useAppSelector(
+    state => selectOutboxItem(state, account.id, draftId)?.attachments,
   );
   const entries = useMemo(
     () =>
-      attachments.map((attachment, index): PreviewEntry => ({
+      (attachments ?? []).map((attachment, index): PreviewEntry => ({
         index,
         file: { type: 'draft', attachment },
         signatures: [],

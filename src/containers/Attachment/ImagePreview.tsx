@@ -17,6 +17,11 @@ import {
 } from './zoomTransform';
 
 const DOUBLE_TAP_SCALE = 3;
+/** Android otherwise decodes a local image at the view's size, too coarse to zoom. */
+const ANDROID_DECODING = {
+  resizeMethod: 'resize',
+  resizeMultiplier: 2,
+} as const;
 
 interface ImagePreviewProps {
   uri: string;
@@ -94,8 +99,7 @@ export function ImagePreview({
               aria-label={label}
               source={{ uri }}
               resizeMode="contain"
-              resizeMethod="resize"
-              resizeMultiplier={DOUBLE_TAP_SCALE}
+              {...ANDROID_DECODING}
               onLoad={onShown}
               onError={onUnreadable}
               className="flex-1"

@@ -1,34 +1,23 @@
 import type { Attachment } from '@siegelpost/contract';
-import { chunk, mapValues } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 
-import type {
-  AttachmentsState,
-  FileState,
-  MessageFiles,
-} from '../../models/attachments';
+import type { FileState } from '../../models/attachments';
 import type { MailboxContext } from '../mailbox/mailboxContext';
 import {
   CancelledError,
   throwIfCancelled,
   waitUnlessCancelled,
 } from '../state/cancellation';
-import { SnapshotPublisher } from '../state/snapshotPublisher';
 import { AttachmentHistory } from './attachmentHistory';
+import { AttachmentsPublisher, REMOTE } from './attachmentsPublisher';
 import { type CachedFile, CachedFiles } from './cachedFiles';
 import { CorruptFileError, getFileFailure } from './errors';
 import type { SealedFile } from './sealedFile';
 import { TaskGroup } from './taskGroup';
 
 const STATE_BATCH_SIZE = 50;
-const REMOTE: FileState = { status: 'remote' };
 
-export const INITIAL_MESSAGE_FILES: MessageFiles = {
-  fileStates: {},
-  openedIds: [],
-  isSavingForOffline: false,
-};
-
-export type FileReader<Result> = (
+type FileReader<Result> = (
   file: SealedFile,
   mimeType: string,
   signal: AbortSignal,
@@ -51,13 +40,14 @@ function isTaskOfFile(task: Task, messageId: string, id: string): boolean {
 }
 
 /** The attachments of one mailbox's messages: their downloads and their state. */
-export class AttachmentCache extends SnapshotPublisher<AttachmentsState> {
+export class AttachmentCache extends AttachmentsPublisher {
   private readonly files: CachedFiles;
   private readonly history: AttachmentHistory;
   private readonly tasks = new TaskGroup<Task>();
+  private clearing: Promise<void> | undefined;
 
   constructor(private readonly context: MailboxContext) {
-    super({ byMessageId: {}, lastExport: null });
+    super();
     this.files = new CachedFiles(context);
     this.history = new AttachmentHistory(context.vault);
   }
@@ -189,19 +179,19 @@ export class AttachmentCache extends SnapshotPublisher<AttachmentsState> {
     return this.files.getSizeBytes();
   }
 
-  async clearCache(): Promise<void> {
-    await this.tasks.cancelTasks(() => true);
-    this.publish({
-      byMessageId: mapValues(this.getSnapshot().byMessageId, files => ({
-        ...files,
-        fileStates: mapValues(files.fileStates, () => REMOTE),
-      })),
-    });
-    await this.files.removeAll();
+  clearCache(): Promise<void> {
+    this.clearing = this.removeAllFiles();
+    return this.clearing;
   }
 
   close(): Promise<void> {
     return this.tasks.close();
+  }
+
+  private async removeAllFiles(): Promise<void> {
+    await this.tasks.cancelTasks(() => true);
+    this.publishAllAsRemote();
+    await this.files.removeAll();
   }
 
   /** Runs one task per file at a time. A new task preempts a prefetch. */
@@ -215,9 +205,12 @@ export class AttachmentCache extends SnapshotPublisher<AttachmentsState> {
     void this.tasks.cancelTasks(
       other => isSameFile(other) && other.type === 'prefetch',
     );
-    const earlierTasks = this.tasks.waitForTasks(isSameFile);
+    const earlierWork = Promise.allSettled([
+      this.clearing,
+      this.tasks.waitForTasks(isSameFile),
+    ]);
     return this.tasks.runTask(task, signal, async taskSignal => {
-      await waitUnlessCancelled(earlierTasks, taskSignal);
+      await waitUnlessCancelled(earlierWork, taskSignal);
       return run(taskSignal);
     });
   }
@@ -227,32 +220,31 @@ export class AttachmentCache extends SnapshotPublisher<AttachmentsState> {
     signal: AbortSignal,
   ): Promise<CachedFile> {
     const file = await this.files.findFile(task.messageId, task.attachment);
-    return file ?? this.download(task, signal);
+    if (!file) {
+      return this.download(task, signal);
+    }
+    this.publishFile(task, { status: 'cached', mimeType: file.mimeType });
+    return file;
   }
 
   private async download(
-    { type, messageId, attachment }: FileTask,
+    task: FileTask,
     signal: AbortSignal,
   ): Promise<CachedFile> {
-    const publishState = (state: FileState): void => {
-      const { fileStates } = this.getMessageFiles(messageId);
-      this.publishMessage(messageId, {
-        fileStates: { ...fileStates, [attachment.id]: state },
-      });
-    };
+    const { type, messageId, attachment } = task;
     try {
       const file = await this.files.downloadFile(messageId, attachment, {
         signal,
         isPrefetch: type === 'prefetch',
         onProgress: receivedBytes =>
-          publishState({ status: 'loading', receivedBytes }),
+          this.publishFile(task, { status: 'loading', receivedBytes }),
       });
-      publishState({ status: 'cached', mimeType: file.mimeType });
+      this.publishFile(task, { status: 'cached', mimeType: file.mimeType });
       return file;
     } catch (error) {
       const isSilent = type === 'prefetch' || error instanceof CancelledError;
       const failure = getFileFailure(error);
-      publishState(isSilent ? REMOTE : { status: 'failed', failure });
+      this.publishFile(task, isSilent ? REMOTE : { status: 'failed', failure });
       throw error;
     }
   }
@@ -272,20 +264,6 @@ export class AttachmentCache extends SnapshotPublisher<AttachmentsState> {
     const { fileStates } = this.getMessageFiles(messageId);
     this.publishMessage(messageId, {
       fileStates: { ...storedStates, ...fileStates },
-    });
-  }
-
-  private getMessageFiles(messageId: string): MessageFiles {
-    return this.getSnapshot().byMessageId[messageId] ?? INITIAL_MESSAGE_FILES;
-  }
-
-  private publishMessage(
-    messageId: string,
-    changes: Partial<MessageFiles>,
-  ): void {
-    const files = { ...this.getMessageFiles(messageId), ...changes };
-    this.publish({
-      byMessageId: { ...this.getSnapshot().byMessageId, [messageId]: files },
     });
   }
 }

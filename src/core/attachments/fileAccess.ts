@@ -60,10 +60,20 @@ export class FileAccess {
       }
       return copies;
     });
-    // Recorded first: the system can end this app while the other one is open.
-    await this.recordExport(sources).catch(noop);
+    const { attachments } = this.mailbox;
+    const messageFiles = sources.filter(source => source.type === 'message');
+    const messageId = messageFiles[0]?.messageId;
+    if (messageId) {
+      // Recorded first: the system can end this app while the other one is open.
+      await attachments.recordExport(messageId).catch(noop);
+    }
     onPrepared();
-    return this.openDialog(target, files);
+    const result = await this.openDialog(target, files);
+    if (messageId && (result === 'opened' || result === 'saved')) {
+      const attachmentIds = messageFiles.map(file => file.attachment.id);
+      await attachments.markOpened(messageId, attachmentIds).catch(noop);
+    }
+    return result;
   }
 
   private async openDialog(
@@ -80,17 +90,6 @@ export class FileAccess {
     }
     await sharing.shareFiles(files);
     return 'opened';
-  }
-
-  private async recordExport(sources: readonly FileSource[]): Promise<void> {
-    const { attachments } = this.mailbox;
-    const messageFiles = sources.filter(source => source.type === 'message');
-    const messageId = messageFiles[0]?.messageId;
-    if (messageId) {
-      await attachments.recordExport(messageId);
-      const attachmentIds = messageFiles.map(file => file.attachment.id);
-      await attachments.markOpened(messageId, attachmentIds);
-    }
   }
 
   /** Leaves no copy behind if `write` fails or is cancelled. */

@@ -43,11 +43,11 @@ function joinFileName(stem: string, suffix: string): string {
   for (const character of stem) {
     byteCount += getUtf8Length(character);
     if (byteCount > MAX_FILE_NAME_BYTES) {
-      break;
+      return truncatedStem.replace(/\.$/, '') + suffix;
     }
     truncatedStem += character;
   }
-  return truncatedStem + suffix;
+  return stem + suffix;
 }
 
 /** One path segment of at most 255 bytes that is not hidden and keeps its extension. */
