@@ -32,7 +32,7 @@ export function DraftEditor({ item }: { item: OutboxItem }): ReactNode {
   const { isSubmitted, requestSend, checkDelivery } = useSendFlow(item, () =>
     listRef.current?.scrollToTop({ animated: true }),
   );
-  const { draftId, attachments, saveFailure } = item;
+  const { draftId, attachments } = item;
   const canEdit = isEditable(item);
   const hasWarnings = canEdit && courtFindings !== null;
 

@@ -152,6 +152,9 @@ export class OutboxStore extends SnapshotPublisher<OutboxState> {
     if (item.saveFailure) {
       this.updateItem(draftId, { saveFailure: null });
     }
+    if (item.state === 'sent') {
+      this.publish({ corruptDraftIds: this.omitCorruptId(draftId) });
+    }
   }
 
   private publishItem(item: OutboxItem): void {
