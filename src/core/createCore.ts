@@ -68,9 +68,10 @@ export function createCore(services: Services): Core {
   const accounts = new Accounts(context, mailboxes, lock, plainCopies);
   const transitions = new SerialQueue();
 
-  const startFileExchange = once(async () => {
-    await plainCopies.sweepAtStart();
+  const startFileExchange = once(() => {
     incomingFiles.start();
+    // Not awaited: it waits for the copy of a file that launched the app.
+    void plainCopies.sweepAtStart();
   });
 
   async function loadState(): Promise<void> {
@@ -79,7 +80,7 @@ export function createCore(services: Services): Core {
     }
     try {
       await accounts.unload();
-      await startFileExchange();
+      startFileExchange();
       await installation.wipeUnlessMarked();
       await settings.load();
       await context.serverClock.load();

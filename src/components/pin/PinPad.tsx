@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { APP_PIN_LENGTH } from '../../constants/lock';
-import { useErrorText } from '../../hooks/useErrorText';
 import { Text } from '../../styles/Text';
 import { FieldError } from '../FieldError';
 import { ScrollBody } from '../ScrollBody';
@@ -16,7 +16,7 @@ interface PinPadProps {
   text?: string;
   isDisabled?: boolean;
   action?: KeypadAction;
-  /** Called at the last digit. Resolves with an error text, or null. */
+  /** Resolves with an error text or null; rejects if the device's storage fails. */
   onComplete: (pin: string) => Promise<string | null>;
   /** Notices between the cells and the keypad. */
   children?: ReactNode;
@@ -31,13 +31,15 @@ export function PinPad({
   onComplete,
   children,
 }: PinPadProps): ReactNode {
-  const getErrorText = useErrorText();
+  const { t } = useTranslation();
   const [pin, setPin] = useState('');
   const [error, setError] = useState<string | null>(null);
   const isAcceptingInput = !isDisabled && pin.length < APP_PIN_LENGTH;
 
   const submitPin = async (completePin: string): Promise<void> => {
-    setError(await onComplete(completePin).catch(getErrorText));
+    setError(
+      await onComplete(completePin).catch(() => t('unlock.storageFailure')),
+    );
     setPin('');
   };
 

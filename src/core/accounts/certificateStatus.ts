@@ -17,7 +17,7 @@ export function getCertificateStatus(
   failure: AuthenticationFailure | null,
   time: number,
 ): CertificateStatus {
-  if (failure && isCertificateLost) {
+  if (isCertificateLost) {
     return { kind: 'certificate_lost' };
   }
   if (

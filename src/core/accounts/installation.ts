@@ -1,4 +1,5 @@
 import type { Services } from '../../device/services';
+import { getMailboxesDirectory } from '../mailbox/mailboxStorage';
 import { PlainRecord } from '../settings/plainRecord';
 
 /**
@@ -20,7 +21,7 @@ export class Installation {
     const { files, keyValueStore, secureStore } = this.services;
     await secureStore.clear();
     await keyValueStore.removeMany(await keyValueStore.getAllKeys());
-    await files.remove(`${files.persistentDirectory}/mailbox`);
+    await files.remove(getMailboxesDirectory(files));
     await this.marker.write(true);
   }
 

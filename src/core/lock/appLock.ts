@@ -62,12 +62,17 @@ export class AppLock extends SnapshotPublisher<LockState> {
   /** Locks if there is a PIN. Rejects with `key_lost` if there was one. */
   async load(): Promise<void> {
     this.pinHash = await this.pinRecord.read();
+    const hasMarker = await this.pinMarker.read();
+    if (!this.pinHash && hasMarker) {
+      throw new SecureStoreError('key_lost');
+    }
     if (!this.pinHash) {
-      if (await this.pinMarker.read()) {
-        throw new SecureStoreError('key_lost');
-      }
       await this.clear();
       return;
+    }
+    if (!hasMarker) {
+      // `setUpPin` was interrupted between its two writes.
+      await this.pinMarker.write(true);
     }
     await this.attempts.load();
     await this.biometrics.load();
@@ -125,7 +130,7 @@ export class AppLock extends SnapshotPublisher<LockState> {
     }
     if (await this.biometrics.authenticate(prompt)) {
       this.publish({ isLocked: false });
-      await this.attempts.clear().catch(noop);
+      await this.attempts.recordSuccess();
     }
   }
 
@@ -138,6 +143,8 @@ export class AppLock extends SnapshotPublisher<LockState> {
     const pinHash = hashPin(this.services, pin);
     await this.pinRecord.write(pinHash);
     this.pinHash = pinHash;
+    // The new PIN is committed; a previous hash that remains is never used.
+    await this.pinRecord.removePrevious().catch(noop);
   }
 
   private handleLifecycleChange(state: LifecycleState): void {

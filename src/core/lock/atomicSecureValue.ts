@@ -1,4 +1,4 @@
-import { compact, maxBy, noop } from 'es-toolkit';
+import { compact, maxBy } from 'es-toolkit';
 
 import type { SecureStore } from '../../device/secureStore';
 
@@ -36,8 +36,11 @@ export class AtomicSecureValue<Value> {
       JSON.stringify(slot),
     );
     this.generation = generation;
-    // The write is committed; a remaining older slot loses against this one.
-    await this.secureStore.remove(this.getSlotName(generation - 1)).catch(noop);
+  }
+
+  /** Deletes the value that the last `write` superseded. */
+  removePrevious(): Promise<void> {
+    return this.secureStore.remove(this.getSlotName(this.generation + 1));
   }
 
   async remove(): Promise<void> {

@@ -7,6 +7,7 @@ import {
 import { SECOND_MS } from '../../constants/time';
 import type { CancelTimer, Clock } from '../../device/clock';
 import type { SecureStore } from '../../device/secureStore';
+import { isKeyLostError } from '../accounts/accountSecrets';
 import { SerialQueue } from '../state/serialQueue';
 import { SnapshotPublisher } from '../state/snapshotPublisher';
 import { AtomicSecureValue } from './atomicSecureValue';
@@ -60,7 +61,7 @@ export class AttemptLimiter extends SnapshotPublisher<AttemptState> {
 
   load(): Promise<void> {
     return this.queue.run(async () => {
-      this.applyAttempts((await this.record.read()) ?? NO_ATTEMPTS);
+      this.applyAttempts(await this.readAttempts());
     });
   }
 
@@ -77,8 +78,7 @@ export class AttemptLimiter extends SnapshotPublisher<AttemptState> {
         this.applyAttempts({ failedAttemptCount, remainingLockoutMs });
         return 'rejected';
       }
-      // A count that stays stored only makes the limit stricter after a restart.
-      await this.removeAttempts().catch(noop);
+      await this.resetAttempts();
       return 'accepted';
     });
   }
@@ -87,13 +87,36 @@ export class AttemptLimiter extends SnapshotPublisher<AttemptState> {
     return this.getRemainingLockoutMs() > 0;
   }
 
-  clear(): Promise<void> {
-    return this.queue.run(() => this.removeAttempts());
+  /** For an unlock without the PIN. Never rejects. */
+  recordSuccess(): Promise<void> {
+    return this.queue.run(() => this.resetAttempts());
   }
 
-  private removeAttempts(): Promise<void> {
+  /** Also deletes the stored record. */
+  clear(): Promise<void> {
+    return this.queue.run(() => {
+      this.applyAttempts(NO_ATTEMPTS);
+      return this.record.remove();
+    });
+  }
+
+  private async readAttempts(): Promise<StoredAttempts> {
+    try {
+      return (await this.record.read()) ?? NO_ATTEMPTS;
+    } catch (error) {
+      if (!isKeyLostError(error)) {
+        throw error;
+      }
+      // A lost counter must not force a reset that deletes intact data keys.
+      await this.record.remove();
+      return NO_ATTEMPTS;
+    }
+  }
+
+  private async resetAttempts(): Promise<void> {
     this.applyAttempts(NO_ATTEMPTS);
-    return this.record.remove();
+    // A count that stays stored only makes the limit stricter after a restart.
+    await this.record.write(NO_ATTEMPTS).catch(noop);
   }
 
   private getRemainingLockoutMs(): number {

@@ -10,6 +10,8 @@ export const unlock: typeof english = {
   pinMismatch: 'Die PINs stimmen nicht überein. Bitte neu beginnen.',
   wrongPin_one: 'Falsche PIN. Noch {{count}} Versuch bis zur Sperre.',
   wrongPin_other: 'Falsche PIN. Noch {{count}} Versuche bis zur Sperre.',
+  storageFailure:
+    'Der sichere Speicher des Geräts ist nicht verfügbar. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
   lockedOut: 'Zu viele Fehlversuche',
   countdown: 'Nächster Versuch in {{duration}}',
   duration: {

@@ -8,6 +8,8 @@ export const unlock = {
   pinMismatch: 'The two PINs did not match. Start again.',
   wrongPin_one: 'Wrong PIN. {{count}} attempt left before entry is blocked.',
   wrongPin_other: 'Wrong PIN. {{count}} attempts left before entry is blocked.',
+  storageFailure:
+    'The device’s secure storage is not available. Check that there is free space, then try again.',
   lockedOut: 'Too many wrong attempts',
   countdown: 'Try again in {{duration}}',
   duration: {
