@@ -1,0 +1,100 @@
+import type { AddressInfo } from 'node:net';
+
+import { expect, test as baseTest } from '@playwright/test';
+import { preview } from 'vite';
+
+import { buildControlServer } from '../../dev/backend/controlServer';
+import { DevBackend } from '../../dev/backend/devBackend';
+import type { DevMailbox } from '../../dev/backend/devMailbox';
+import { loadTestKeys } from '../../dev/backend/testKeys';
+import type { LoginRole } from '../../dev/backend/testLogins';
+import { LOCAL_HOST } from '../../dev/controlProtocol';
+import { createTemporaryDatabase } from '../../dev/database/databases';
+import { createProxyConfig } from '../../dev/vite/proxyConfig';
+import { AppDriver } from './app';
+import { DeviceDriver } from './device';
+import { getTestRun } from './testRun';
+
+interface Fixtures extends Record<LoginRole, DevMailbox> {
+  app: AppDriver;
+  backend: DevBackend;
+  device: DeviceDriver;
+}
+
+async function provideSignedIn(
+  mailbox: DevMailbox,
+  provide: (mailbox: DevMailbox) => Promise<void>,
+): Promise<void> {
+  await mailbox.signIn();
+  await provide(mailbox);
+}
+
+/** Every test has a database, a backend and a preview origin of its own. */
+export const test = baseTest.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright parses this pattern.
+  backend: async ({}, provide) => {
+    const { keysDirectory, templateDatabaseName } = getTestRun();
+    const database = await createTemporaryDatabase(templateDatabaseName);
+    try {
+      const keys = loadTestKeys(keysDirectory);
+      const backend = await DevBackend.start(database.url, keys);
+      await provide(backend);
+      await backend.stop();
+    } finally {
+      await database.drop();
+    }
+  },
+
+  baseURL: async ({ backend }, provide) => {
+    const controlServer = buildControlServer(() => backend);
+    const controlUrl = await controlServer.listen({
+      host: LOCAL_HOST,
+      port: 0,
+    });
+    const previewServer = await preview({
+      configFile: false,
+      appType: 'mpa',
+      logLevel: 'silent',
+      build: { outDir: getTestRun().buildDirectory },
+      preview: {
+        host: LOCAL_HOST,
+        port: 0,
+        proxy: createProxyConfig(backend.url, controlUrl),
+      },
+    });
+    const { port } = previewServer.httpServer.address() as AddressInfo;
+    await provide(`http://${LOCAL_HOST}:${port}`);
+    await previewServer.close();
+    await controlServer.close();
+  },
+
+  context: async ({ context }, provide) => {
+    const pageErrors: Error[] = [];
+    context.on('weberror', webError => pageErrors.push(webError.error()));
+    await provide(context);
+    expect(
+      pageErrors.map(error => error.stack ?? error.message),
+      'uncaught errors in the page',
+    ).toEqual([]);
+  },
+
+  device: async ({ page }, provide) => {
+    const device = new DeviceDriver(page);
+    await device.updateSettings({ biometricsKind: null });
+    await provide(device);
+  },
+
+  app: ({ page, device, lawyer, locale }, provide) =>
+    provide(new AppDriver(page, device, lawyer, locale ?? 'en')),
+
+  lawyer: ({ backend }, provide) =>
+    provideSignedIn(backend.mailboxes.lawyer, provide),
+  firm: ({ backend }, provide) =>
+    provideSignedIn(backend.mailboxes.firm, provide),
+  colleague: ({ backend }, provide) =>
+    provideSignedIn(backend.mailboxes.colleague, provide),
+  court: ({ backend }, provide) =>
+    provideSignedIn(backend.mailboxes.court, provide),
+});
+
+export { expect };

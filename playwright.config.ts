@@ -1,0 +1,34 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './dev/chromium';
+
+// Workers inherit the id, so concurrent runs never share an output directory.
+process.env.E2E_RUN_ID ??= `run-${process.pid}`;
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '[0-9][0-9]_*.spec.ts',
+  globalSetup: require.resolve('./e2e/support/globalSetup'),
+  outputDir: `test-results/${process.env.E2E_RUN_ID}`,
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    launchOptions: { executablePath: findChromium() },
+    actionTimeout: 15_000,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Berlin',
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'phone', use: { viewport: { width: 390, height: 844 } } },
+    {
+      name: 'tablet',
+      grep: /Acceptance check|@tablet/,
+      use: { viewport: { width: 1194, height: 834 } },
+    },
+  ],
+});
