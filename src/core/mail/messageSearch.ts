@@ -10,15 +10,15 @@ import { listCorrespondents } from './correspondents';
 const BATCH_SIZE = 200;
 const MAX_TASK_DURATION_MS = 12;
 
-const NUMBER_WITH_SPACING = /\s*(\d+)\s*/g;
 /** A file reference such as "12 o 4711/26" is one term; so is each other word. */
 const QUERY_TERM = /\d+(?:\s*(?:\p{L}{1,3}|[./-])\s*\d+)*|\p{L}+/gu;
 
 /** Rows are immutable, so a key stays valid for as long as its row exists. */
 const searchKeys = new WeakMap<MailMessage, string>();
 
-function removeNumberSpacing(text: string): string {
-  return text.replace(NUMBER_WITH_SPACING, '$1');
+/** File references are written both with and without spaces. */
+function removeWhitespace(text: string): string {
+  return text.replace(/\s+/g, '');
 }
 
 function createSearchKey(message: MailMessage): string {
@@ -28,7 +28,7 @@ function createSearchKey(message: MailMessage): string {
     message.otherReference,
     ...listCorrespondents(message).map(({ displayName }) => displayName),
   ];
-  return removeNumberSpacing(foldText(fields.join('|')));
+  return removeWhitespace(foldText(fields.join('|')));
 }
 
 function matchesTerms(message: MailMessage, terms: string[]): boolean {
@@ -40,7 +40,7 @@ function matchesTerms(message: MailMessage, terms: string[]): boolean {
 /** A query without letters or digits, such as "§", is searched as it is. */
 function parseQuery(query: string): string[] {
   const text = foldText(query.trim());
-  return (text.match(QUERY_TERM) ?? [text]).map(removeNumberSpacing);
+  return (text.match(QUERY_TERM) ?? [text]).map(removeWhitespace);
 }
 
 /**
