@@ -9,8 +9,6 @@ import {
   explainDatabaseError,
 } from './setupError';
 
-const DEVELOPMENT_DATABASE_NAME = 'siegelpost_dev';
-
 export interface TemporaryDatabase {
   name: string;
   url: string;
@@ -21,7 +19,7 @@ export interface TemporaryDatabase {
 function getMaintenanceUrl(): URL {
   const role = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
   const url =
-    process.env.DATABASE_URL ?? `postgres://${role}@127.0.0.1:5432/postgres`;
+    process.env.DATABASE_URL || `postgres://${role}@127.0.0.1:5432/postgres`;
   if (!URL.canParse(url)) {
     throw new DatabaseSetupError(
       'DATABASE_URL must have the form postgres://USER:PASSWORD@HOST:5432/DATABASE',
@@ -88,30 +86,44 @@ export async function checkDatabaseServer(): Promise<void> {
   await database.drop();
 }
 
-/** Resolves with DATABASE_URL, or else the URL of a local database. */
-export async function prepareDevelopmentDatabase(): Promise<string> {
-  if (process.env.DATABASE_URL === undefined) {
-    return ensureDatabase(DEVELOPMENT_DATABASE_NAME);
+async function listTableNames(url: URL | string): Promise<string[]> {
+  const tables = await runQuery<{ tablename: string }>(
+    url,
+    'select tablename from pg_tables where schemaname = current_schema()',
+  );
+  return tables.map(table => table.tablename);
+}
+
+/** Resolves with DATABASE_URL, or else the URL of the database `localName`. */
+export async function prepareDevelopmentDatabase(
+  localName: string,
+): Promise<string> {
+  if (!process.env.DATABASE_URL) {
+    return ensureDatabase(localName);
   }
+  const url = getMaintenanceUrl();
   const [denied] = await runQuery<{ role: string; database: string }>(
-    getMaintenanceUrl(),
+    url,
     `select current_user as role, current_database() as database
      where not has_schema_privilege(current_schema(), 'create')`,
   );
   if (denied) {
     throw createOwnershipError(denied.role, denied.database);
   }
+  // `clearDatabase` must never reach the tables of another project.
+  const tableNames = await listTableNames(url);
+  if (tableNames.length > 0 && !tableNames.includes('send_claims')) {
+    throw new DatabaseSetupError(
+      "DATABASE_URL names a database with another application's tables. Name an empty database, or run: unset DATABASE_URL",
+    );
+  }
   return process.env.DATABASE_URL;
 }
 
 /** Drops every table of the current schema, with the objects that it owns. */
 export async function clearDatabase(url: string): Promise<void> {
-  const tables = await runQuery<{ tablename: string }>(
-    url,
-    'select tablename from pg_tables where schemaname = current_schema()',
-  );
-  if (tables.length > 0) {
-    const names = tables.map(table => escapeIdentifier(table.tablename));
-    await runQuery(url, `drop table ${names.join(', ')} cascade`);
+  const tableNames = (await listTableNames(url)).map(escapeIdentifier);
+  if (tableNames.length > 0) {
+    await runQuery(url, `drop table ${tableNames.join(', ')} cascade`);
   }
 }
