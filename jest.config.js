@@ -1,4 +1,16 @@
-const ES_MODULE_PACKAGES = ['@noble', 'cologne-phonetic', 'uuid'];
+/** Jest runs CommonJS, so it must compile these. All but two belong to pdfkit. */
+const ES_MODULE_PACKAGES = [
+  '@noble',
+  'brotli',
+  'cologne-phonetic',
+  'dfa',
+  'fontkit',
+  'linebreak',
+  'png-js',
+  'unicode-properties',
+  'unicode-trie',
+  'uuid',
+];
 
 /** Prefixes of the packages that React Native resolves to uncompiled code. */
 const REACT_NATIVE_PACKAGES = [
@@ -6,7 +18,7 @@ const REACT_NATIVE_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@reduxjs',
-  '@sentry/react-native',
+  '@sentry',
   '@shopify',
   'immer',
   'nativewind',
@@ -36,6 +48,7 @@ const nodeConfig = {
       'babel-jest',
       {
         configFile: false,
+        plugins: [require.resolve('./test/support/transformImportMeta')],
         presets: [
           ['@babel/preset-env', { targets: { node: 'current' } }],
           '@babel/preset-typescript',
