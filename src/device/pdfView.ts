@@ -6,7 +6,7 @@ export interface PdfViewProps {
   path: string;
   /** Read on mount only: remount the view to try another password. */
   password?: string;
-  /** One-based. The view scrolls to this page whenever the value changes. */
+  /** One-based. The view scrolls to this page unless it is the one in view. */
   page: number;
   /** 1 fits the page's width. The view zooms whenever the value changes. */
   scale: number;
