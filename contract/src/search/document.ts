@@ -2,7 +2,7 @@ import type { DirectoryEntry } from '../directory';
 import { getImpliedPlaceTerms } from './courtSeats';
 import { expandPlace } from './shortForms';
 import { getWordForm, type WordForm } from './wordForm';
-import { DIGIT_BY_ROMAN_NUMERAL } from './wordLists';
+import { COMPANY_FORM_TERMS, DIGIT_BY_ROMAN_NUMERAL } from './wordLists';
 import { splitWords, type Word } from './words';
 
 const APOSTROPHE = /['’‘`´]/;
@@ -27,6 +27,18 @@ export interface SearchDocument<
   isInstitution: boolean;
   words: Record<SearchField, readonly Word[]>;
   tokens: readonly Token[];
+}
+
+export function isStopToken({ words }: Token): boolean {
+  return words.length === 1 && words[0]?.role === 'stopWord';
+}
+
+function splitCompanyName(name: string): Word[] {
+  return splitWords(name).map(word =>
+    COMPANY_FORM_TERMS.has(word.form.term)
+      ? { ...word, role: 'stopWord' }
+      : word,
+  );
 }
 
 function getSynonyms({ form, start, end }: Word, text: string): string[] {
@@ -67,9 +79,10 @@ function createTokens(
 export function createDocument<Entry extends SearchableEntry>(
   entry: Entry,
 ): SearchDocument<Entry> {
+  const isInstitution = entry.kind === 'court' || entry.kind === 'authority';
   const words = {
-    name: splitWords(entry.name),
-    firm: splitWords(entry.firm ?? ''),
+    name: isInstitution ? splitWords(entry.name) : splitCompanyName(entry.name),
+    firm: splitCompanyName(entry.firm ?? ''),
     city: splitWords(entry.city ?? ''),
     postcode: splitWords(entry.postcode ?? ''),
   };
@@ -85,6 +98,5 @@ export function createDocument<Entry extends SearchableEntry>(
       tokens.push({ form: getWordForm(term), field: 'city', words: [] });
     }
   }
-  const isInstitution = entry.kind === 'court' || entry.kind === 'authority';
   return { entry, isInstitution, words, tokens };
 }

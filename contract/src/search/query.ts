@@ -2,14 +2,21 @@ import type { DirectoryKind } from '../directory';
 import { safeIdSchema } from '../identifiers';
 import { expandInstitution, expandPlace, type Expansions } from './shortForms';
 import type { WordForm } from './wordForm';
-import { DIGIT_BY_ROMAN_NUMERAL, KIND_BY_PROFESSION } from './wordLists';
+import {
+  DIGIT_BY_ROMAN_NUMERAL,
+  KIND_BY_PROFESSION,
+  PERSONAL_TERMS,
+} from './wordLists';
 import { splitWords, type Word } from './words';
 
 const MIN_QUERY_LENGTH = 2;
 /** Bounds the work of one search. Later words are ignored. */
 const MAX_WORD_COUNT = 16;
 const SINGLE_DIGIT = /^\d$/;
-const DOTTED_IDENTIFIER = /[a-z0-9][\w-]+(?:\.[\w-]{2,})+/g;
+/** The gap in "Amts gericht" and "Ober-Landesgericht". */
+const COURT_TYPE_GAP =
+  /(?<=amts|land|landes|bundes|ober|kammer|arbeits|sozial|finanz|verwaltungs)[\s-]+(?=(?:landes|arbeits|sozial|verwaltungs)?gericht)/gi;
+const DOTTED_IDENTIFIER = /[a-z0-9][\w-]+(?:\.[\w-]+){2,}/g;
 
 /**
  * `qualifier`: an entry may lack it if its place is otherwise fully matched.
@@ -22,6 +29,8 @@ export interface QueryWord {
   expansions: Expansions;
   necessity: Necessity;
   allowsPrefix: boolean;
+  /** A title or the like, which rules out courts and authorities. */
+  isPersonal: boolean;
   /** The kind of entry that a word such as "Notarin" asks for. */
   impliedKind: DirectoryKind | undefined;
 }
@@ -73,22 +82,25 @@ function createQueryWord(
     necessity,
     allowsPrefix:
       necessity === 'optional' ? isBeingTyped : !SINGLE_DIGIT.test(term),
+    isPersonal: PERSONAL_TERMS.has(term),
     impliedKind: KIND_BY_PROFESSION.get(term),
   };
 }
 
-function findSafeIds(text: string): string[] {
-  const lowerCaseText = text.toLowerCase();
+function findSafeIds(rawText: string): string[] {
+  const text = rawText.trim().toLowerCase();
+  // A SAFE-ID copied from a letterhead may be broken across lines.
+  const joinedText = text.replace(/[\s\u00ad\u200b]/g, '');
   const candidates = new Set([
-    // A SAFE-ID copied from a letterhead may be broken across lines.
-    lowerCaseText.replace(/[\s\u00ad\u200b]/g, ''),
-    ...(lowerCaseText.match(DOTTED_IDENTIFIER) ?? []),
+    text,
+    ...(text.match(DOTTED_IDENTIFIER) ?? []),
+    ...(joinedText.match(DOTTED_IDENTIFIER) ?? []),
   ]);
   return [...candidates].filter(id => safeIdSchema.safeParse(id).success);
 }
 
 export function parseQuery(rawText: string): SearchQuery {
-  const text = rawText.trim();
+  const text = rawText.trim().replace(COURT_TYPE_GAP, '');
   const words = splitWords(text).slice(0, MAX_WORD_COUNT);
   const length = words.reduce((sum, { start, end }) => sum + end - start, 0);
   if (length < MIN_QUERY_LENGTH) {
@@ -96,6 +108,6 @@ export function parseQuery(rawText: string): SearchQuery {
   }
   return {
     words: words.map(word => createQueryWord(word, words, text)),
-    safeIds: findSafeIds(text),
+    safeIds: findSafeIds(rawText),
   };
 }

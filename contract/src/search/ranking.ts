@@ -28,6 +28,7 @@ function compareScoredEntries(a: ScoredEntry, b: ScoredEntry): number {
   );
 }
 
+/** Of several documents with one SAFE-ID, the first counts. */
 function scoreDocuments(
   { words }: SearchQuery,
   documents: readonly SearchDocument[],
@@ -35,16 +36,21 @@ function scoreDocuments(
   placeWords: readonly QueryWord[],
 ): ScoredEntry[] {
   const matchWords = createWordMatcher(words, fuzziness);
-  const scoredEntries: ScoredEntry[] = [];
+  const scoredEntries = new Map<string, ScoredEntry>();
   for (const document of documents) {
-    const matches = matchWords(document.tokens);
-    const score = scoreDocument(document, words, matches, placeWords);
+    const { entry, tokens } = document;
+    const score = scoredEntries.has(entry.safeId)
+      ? null
+      : scoreDocument(document, words, matchWords(tokens), placeWords);
     if (score) {
-      const { cost, type } = score;
-      scoredEntries.push({ cost, type, entry: document.entry });
+      scoredEntries.set(entry.safeId, {
+        cost: score.cost,
+        type: score.type,
+        entry,
+      });
     }
   }
-  return scoredEntries.sort(compareScoredEntries);
+  return [...scoredEntries.values()].sort(compareScoredEntries);
 }
 
 /** The entries that match without a guess, best first. */

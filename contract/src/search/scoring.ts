@@ -5,12 +5,12 @@ import type { Word, WordRole } from './words';
 
 /** Lower is better; on the scale of the costs in termMatch.ts. */
 const COSTS = {
-  kind: { court: 0, authority: 1, lawyer: 2, notary: 2, firm: 2 },
+  kind: { court: 0, authority: 1, lawyer: 2, notary: 2, firm: 3.2 },
   missingStopWord: 0.4,
   missingLastStopWord: 6,
   missingQualifier: 2,
   otherProfession: 2,
-  institutionForProfession: 12,
+  partlyMatchedCity: 0.1,
   unmatchedName: 6,
   otherPlaceWithFullName: 18,
   otherPlace: 28,
@@ -65,16 +65,25 @@ function getUnmatchedNameCost(
   return hasMatchedWord ? cost : cost + COSTS.unmatchedName;
 }
 
+/** Puts Ulm above Neu-Ulm. */
+function getUnmatchedCityCost(
+  { isInstitution, words }: SearchDocument,
+  matchedTerms: readonly string[],
+): number {
+  const isPartlyMatched =
+    !isInstitution &&
+    words.city.findIndex(({ form }) => matchedTerms.includes(form.term)) > 0;
+  return isPartlyMatched ? COSTS.partlyMatchedCity : 0;
+}
+
 function getOptionalWordCost(
   { allowsPrefix, impliedKind }: QueryWord,
   match: WordMatch | undefined,
-  { entry, isInstitution }: SearchDocument,
+  { entry }: SearchDocument,
 ): number {
   let cost = allowsPrefix ? COSTS.missingLastStopWord : COSTS.missingStopWord;
   if (impliedKind && impliedKind !== entry.kind) {
-    cost += isInstitution
-      ? COSTS.institutionForProfession
-      : COSTS.otherProfession;
+    cost += COSTS.otherProfession;
   }
   return Math.min(cost, match?.cost ?? Infinity);
 }
@@ -132,6 +141,9 @@ export function scoreDocument(
 
   for (const word of words) {
     const match = matches.get(word);
+    if (!match && word.isPersonal && document.isInstitution) {
+      return null;
+    }
     if (word.necessity === 'optional') {
       cost += getOptionalWordCost(word, match, document);
     } else if (match) {
@@ -150,6 +162,7 @@ export function scoreDocument(
   }
 
   cost += getUnmatchedNameCost(document, matchedTerms);
+  cost += getUnmatchedCityCost(document, matchedTerms);
   if (!isInOtherPlace) {
     return { cost, type };
   }

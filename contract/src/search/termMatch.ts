@@ -1,21 +1,22 @@
 import type { QueryWord } from './query';
-import { isWithinEditDistance } from './typos';
+import { isOneEditAway } from './typos';
 import type { WordForm } from './wordForm';
 
 const MIN_TYPO_LENGTH = 3;
-const MIN_PREFIX_TYPO_LENGTH = 4;
-const MIN_DOUBLE_TYPO_LENGTH = 10;
+/** A shorter beginning is one typo away from too many words. */
+export const MIN_FUZZY_PREFIX_LENGTH = 4;
 
 /** Lower is better. Every guess costs more than any literal match can. */
 const COSTS = {
+  otherAccents: 0.1,
   otherUmlautSpelling: 0.5,
   prefix: 3,
   missingLetter: 0.01,
   phoneticTypo: 19,
   phonetic: 20,
   typo: 21,
-  prefixTypo: 23,
-  doubleTypo: 25,
+  prefixTypo: 22,
+  foreignLetter: 1.5,
 };
 
 /** Which guesses at the spelling are allowed. `prefix` includes `word`. */
@@ -39,22 +40,53 @@ export function getWordFuzziness(
   ) {
     return 'none';
   }
-  const isShort = form.term.length < MIN_PREFIX_TYPO_LENGTH;
+  const isShort = form.term.length < MIN_FUZZY_PREFIX_LENGTH;
   return fuzziness === 'prefix' && isShort ? 'word' : fuzziness;
 }
 
-function isTypo(
-  typed: WordForm,
-  target: WordForm,
-  maxEdits: number,
-  isPrefix: boolean,
-): boolean {
-  const hasDigraph =
-    typed.spelling !== typed.term || target.spelling !== target.term;
+function isOneEditFromPrefix(typed: string, target: string): boolean {
+  const minLength = Math.max(typed.length - 1, MIN_FUZZY_PREFIX_LENGTH);
+  for (let length = minLength; length <= typed.length + 1; length++) {
+    if (isOneEditAway(typed, target.slice(0, length))) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** A quick test: one edit leaves one of the first two letters among them. */
+function sharesLeadingLetter(typed: string, target: string): boolean {
   return (
-    isWithinEditDistance(typed.term, target.term, maxEdits, isPrefix) ||
-    (hasDigraph &&
-      isWithinEditDistance(typed.spelling, target.spelling, maxEdits, isPrefix))
+    typed[0] === target[0] ||
+    typed[1] === target[1] ||
+    typed[0] === target[1] ||
+    typed[1] === target[0]
+  );
+}
+
+function getTypoCost(
+  typed: string,
+  target: string,
+  fuzziness: Fuzziness,
+): number | null {
+  if (!sharesLeadingLetter(typed, target)) {
+    return null;
+  }
+  const isWholeWord = isOneEditAway(typed, target);
+  if (
+    !isWholeWord &&
+    !(fuzziness === 'prefix' && isOneEditFromPrefix(typed, target))
+  ) {
+    return null;
+  }
+  // A dropped or swapped letter is likelier than one particular wrong letter.
+  const targetStart = target.slice(0, typed.length + 1);
+  const hasForeignLetter = [...typed].some(
+    letter => !targetStart.includes(letter),
+  );
+  return (
+    (isWholeWord ? COSTS.typo : COSTS.prefixTypo) +
+    (hasForeignLetter ? COSTS.foreignLetter : 0)
   );
 }
 
@@ -63,48 +95,42 @@ function getFuzzyCost(
   target: WordForm,
   fuzziness: Fuzziness,
 ): number | null {
-  if (fuzziness === 'none') {
-    return null;
+  const typoCost =
+    getTypoCost(typed.term, target.term, fuzziness) ??
+    getTypoCost(typed.spelling, target.spelling, fuzziness);
+  if (typed.phoneticKey !== target.phoneticKey) {
+    return typoCost;
   }
-  const soundsAlike = typed.phoneticKey === target.phoneticKey;
-  if (isTypo(typed, target, 1, false)) {
-    return soundsAlike ? COSTS.phoneticTypo : COSTS.typo;
-  }
-  if (soundsAlike) {
-    return COSTS.phonetic;
-  }
-  if (fuzziness === 'prefix' && isTypo(typed, target, 1, true)) {
-    return COSTS.prefixTypo;
-  }
-  const isLong = typed.term.length >= MIN_DOUBLE_TYPO_LENGTH;
-  return isLong && isTypo(typed, target, 2, false) ? COSTS.doubleTypo : null;
+  return typoCost === null ? COSTS.phonetic : COSTS.phoneticTypo;
 }
 
-/** Compares the typed word itself with `target`; its expansions are not tried. */
+function getSpellingCost(typed: WordForm, target: WordForm): number {
+  if (target.text.startsWith(typed.text)) {
+    return 0;
+  }
+  return target.spelling.startsWith(typed.spelling)
+    ? COSTS.otherAccents
+    : COSTS.otherUmlautSpelling;
+}
+
+/**
+ * Compares the typed word itself with `target`; its expansions are not tried.
+ * `wordFuzziness` is a result of `getWordFuzziness`.
+ */
 export function matchTerm(
-  word: QueryWord,
+  { form, allowsPrefix }: QueryWord,
   target: WordForm,
-  fuzziness: Fuzziness,
+  wordFuzziness: Fuzziness,
 ): TermMatch | null {
-  const { term, spelling } = word.form;
-  const isExact = target.term === term;
-  if (isExact || (word.allowsPrefix && target.term.startsWith(term))) {
-    const missingCount = target.term.length - term.length;
-    const prefixCost = COSTS.prefix + missingCount * COSTS.missingLetter;
-    const spellingCost = target.spelling.startsWith(spelling)
-      ? 0
-      : COSTS.otherUmlautSpelling;
-    return isExact
-      ? { type: 'exact', cost: spellingCost }
-      : { type: 'prefix', cost: spellingCost + prefixCost };
+  if (target.term === form.term) {
+    return { type: 'exact', cost: getSpellingCost(form, target) };
   }
-  if (fuzziness === 'none') {
-    return null;
+  if (allowsPrefix && target.term.startsWith(form.term)) {
+    const missingCount = target.term.length - form.term.length;
+    const cost = COSTS.prefix + missingCount * COSTS.missingLetter;
+    return { type: 'prefix', cost: cost + getSpellingCost(form, target) };
   }
-  const cost = getFuzzyCost(
-    word.form,
-    target,
-    getWordFuzziness(word, fuzziness),
-  );
+  const cost =
+    wordFuzziness === 'none' ? null : getFuzzyCost(form, target, wordFuzziness);
   return cost === null ? null : { type: 'fuzzy', cost };
 }

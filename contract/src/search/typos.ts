@@ -3,44 +3,24 @@ import type { WordForm } from './wordForm';
 
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
-/**
- * Whether at most `maxEdits` insertions, deletions, substitutions or
- * transpositions turn `typed` into `target`, or with `isPrefix` into its start.
- */
-export function isWithinEditDistance(
-  typed: string,
-  target: string,
-  maxEdits: number,
-  isPrefix: boolean,
-): boolean {
-  const surplus = typed.length - target.length;
-  if (surplus > maxEdits || (!isPrefix && -surplus > maxEdits)) {
-    return false;
-  }
-  if (isPrefix ? target.startsWith(typed) : target === typed) {
-    return true;
-  }
-  if (maxEdits === 0) {
+/** At most one insertion, deletion, substitution or transposition apart. */
+export function isOneEditAway(typed: string, target: string): boolean {
+  if (Math.abs(typed.length - target.length) > 1) {
     return false;
   }
   let index = 0;
-  while (typed[index] === target[index]) {
+  while (index < typed.length && typed[index] === target[index]) {
     index++;
   }
-  const matchesAfter = (typedCount: number, targetCount: number): boolean =>
-    isWithinEditDistance(
-      typed.slice(index + typedCount),
-      target.slice(index + targetCount),
-      maxEdits - 1,
-      isPrefix,
-    );
-  const isTransposed =
-    typed[index] === target[index + 1] && typed[index + 1] === target[index];
+  const typedTail = typed.slice(index + 1);
+  const targetTail = target.slice(index + 1);
   return (
-    matchesAfter(1, 1) ||
-    matchesAfter(1, 0) ||
-    matchesAfter(0, 1) ||
-    (isTransposed && matchesAfter(2, 2))
+    typedTail === targetTail ||
+    typedTail === target.slice(index) ||
+    targetTail === typed.slice(index) ||
+    (typed[index] === targetTail[0] &&
+      target[index] === typedTail[0] &&
+      typedTail.slice(1) === targetTail.slice(1))
   );
 }
 

@@ -5,8 +5,10 @@ const MAX_WORD_LENGTH = 64;
 const MAX_CACHE_SIZE = 50_000;
 const NON_ALPHANUMERIC = /[^\p{L}\p{N}]|\p{Lm}/gu;
 
-/** The comparable forms of one word. All hold only letters and digits. */
+/** The comparable forms of one word. */
 export interface WordForm {
+  /** As written, in lower case. The other forms hold only letters and digits. */
+  text: string;
   /** "muller" for Müller, Mueller and Muller. Decides what matches. */
   term: string;
   /** "mueller" for Müller and Mueller. Ranks Münster apart from Munster. */
@@ -21,6 +23,7 @@ function createWordForm(word: string): WordForm {
     .replace(NON_ALPHANUMERIC, '')
     .slice(0, MAX_WORD_LENGTH);
   return {
+    text: word.toLowerCase(),
     term: collapseDigraphs(spelling),
     spelling,
     phoneticKey: getPhoneticKey(spelling),

@@ -27,18 +27,31 @@ export const LOCATIVE_TERMS: ReadonlySet<string> = new Set(
   parseTerms('a am an auf b bei i im in ob unter v vor'),
 );
 
-/** Words that an entry need not have in order to match. */
-export const STOP_TERMS: ReadonlySet<string> = new Set([
+/** Titles, forms of address and legal forms, which no court has. */
+export const PERSONAL_TERMS: ReadonlySet<string> = new Set([
   ...KIND_BY_PROFESSION.keys(),
-  ...LOCATIVE_TERMS,
   ...parseTerms(`
     Herr Herrn Hr Frau Fr Kollege Kollegin Dr Dres Doktor Prof Professor
     Professorin jur iur rer pol med habil hc Dipl Mag LLM LLB MBA
-    beim d das dem den der des die für u und vom von zu zum zur
-    Landes Freien Freistaates Hansestadt Bezirk
     Partner Partnerschaft Kollegen PartG PartGmbB PartmbB mbB GmbH mbH GbR LLP
+    Rechtsanwaltsgesellschaft
   `),
 ]);
+
+/** Words that an entry need not have in order to match. */
+export const STOP_TERMS: ReadonlySet<string> = new Set([
+  ...PERSONAL_TERMS,
+  ...LOCATIVE_TERMS,
+  ...parseTerms(`
+    beim d das dem den der des die für u und vom von zu zum zur
+    Landes Freien Freistaates Hansestadt Bezirk
+  `),
+]);
+
+/** Stop words in a firm's name only; in a query, AG and KG may be courts. */
+export const COMPANY_FORM_TERMS: ReadonlySet<string> = new Set(
+  parseTerms('AG KG Co'),
+);
 
 /** Rivers, regions and divisions that tell apart places of the same name. */
 export const QUALIFIER_TERMS: ReadonlySet<string> = new Set(

@@ -1,6 +1,11 @@
-import type { SearchField, Token } from './document';
+import { isStopToken, type SearchField, type Token } from './document';
 import type { QueryWord } from './query';
-import { type Fuzziness, matchTerm, type TermMatch } from './termMatch';
+import {
+  type Fuzziness,
+  getWordFuzziness,
+  matchTerm,
+  type TermMatch,
+} from './termMatch';
 
 const FIELD_COSTS: Record<SearchField, number> = {
   name: 0,
@@ -10,6 +15,8 @@ const FIELD_COSTS: Record<SearchField, number> = {
 };
 /** In "Müller Mü", the second word more likely means München than Müller. */
 const REUSED_TOKEN_COST = 8;
+/** "Pa" more likely means Paula than "& Partner". */
+const STOP_WORD_PREFIX_COST = 4;
 
 export interface WordMatch extends TermMatch {
   tokens: readonly Token[];
@@ -32,22 +39,42 @@ function matchExpansion(
   return { type: 'exact', cost, tokens: matchedTokens };
 }
 
+/** Infinite for a guess at a stop word or at a word that is already matched. */
+function getTokenCost(
+  token: Token,
+  matchType: TermMatch['type'],
+  usedTokens: readonly Token[],
+): number {
+  const isReused = usedTokens.includes(token);
+  const isInexactStopWord = matchType !== 'exact' && isStopToken(token);
+  if (matchType === 'fuzzy' && (isReused || isInexactStopWord)) {
+    return Infinity;
+  }
+  return (
+    FIELD_COSTS[token.field] +
+    (isReused ? REUSED_TOKEN_COST : 0) +
+    (isInexactStopWord ? STOP_WORD_PREFIX_COST : 0)
+  );
+}
+
 function findBestMatch(
   word: QueryWord,
   tokens: readonly Token[],
   usedTokens: readonly Token[],
-  fuzziness: Fuzziness,
+  wordFuzziness: Fuzziness,
 ): WordMatch | null {
   let best: WordMatch | null = null;
   for (const terms of word.expansions) {
     best ??= matchExpansion(terms, tokens);
   }
   for (const token of tokens) {
-    const match = matchTerm(word, token.form, fuzziness);
+    if (best?.cost === 0) {
+      break;
+    }
+    const match = matchTerm(word, token.form, wordFuzziness);
     if (match) {
-      const reuseCost = usedTokens.includes(token) ? REUSED_TOKEN_COST : 0;
-      const cost = match.cost + FIELD_COSTS[token.field] + reuseCost;
-      if (!best || cost < best.cost) {
+      const cost = match.cost + getTokenCost(token, match.type, usedTokens);
+      if (cost < (best?.cost ?? Infinity)) {
         best = { type: match.type, cost, tokens: [token] };
       }
     }
@@ -72,7 +99,12 @@ export function createWordMatcher(
     for (const word of longestFirst) {
       const match =
         findBestMatch(word, tokens, usedTokens, 'none') ??
-        findBestMatch(word, tokens, usedTokens, fuzziness);
+        findBestMatch(
+          word,
+          tokens,
+          usedTokens,
+          getWordFuzziness(word, fuzziness),
+        );
       if (match) {
         matches.set(word, match);
         usedTokens.push(...match.tokens);

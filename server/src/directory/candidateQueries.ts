@@ -1,6 +1,7 @@
 import {
   type Fuzziness,
   getWordFuzziness,
+  MIN_FUZZY_PREFIX_LENGTH,
   type QueryWord,
 } from '@siegelpost/contract/search';
 
@@ -59,19 +60,65 @@ export function buildNarrowQueries(words: readonly QueryWord[]): TsQuery[] {
   const wholeNameWords = keywords.map(matchWholeNameWord);
   const nameWordStarts = keywords.map(matchNameWordStart);
   const impliedKinds = words.flatMap(word => word.impliedKind ?? []);
-  return [
-    literalQuery,
-    buildLiteralQuery(words),
+  const queries = [
     matchAll([
       buildLiteralQuery(requiredWords),
       matchKinds(['court', 'authority']),
     ]),
     matchAll(wholeNameWords),
     matchAll(nameWordStarts),
-    matchAll([...requiredWords.map(matchWholeWord), matchAny(wholeNameWords)]),
-    matchAll([literalQuery, matchAny(nameWordStarts)]),
     ...impliedKinds.map(kind => matchAll([literalQuery, matchKinds([kind])])),
   ];
+  if (keywords.length > 1) {
+    queries.push(
+      matchAll([
+        ...requiredWords.map(matchWholeWord),
+        matchAny(wholeNameWords),
+      ]),
+      matchAll([literalQuery, matchAny(nameWordStarts)]),
+    );
+  }
+  if (words.length > requiredWords.length) {
+    queries.push(buildLiteralQuery(words));
+  }
+  return queries;
+}
+
+/** Omits a prefix that a shorter one covers; a very short one is a whole word. */
+function matchUnfinishedCorrections(prefixes: readonly string[]): TsQuery[] {
+  const openPrefixes = prefixes.filter(
+    prefix => prefix.length >= MIN_FUZZY_PREFIX_LENGTH,
+  );
+  return prefixes
+    .filter(
+      prefix =>
+        !openPrefixes.some(
+          other => other !== prefix && prefix.startsWith(other),
+        ),
+    )
+    .map(prefix => matchLexeme(prefix, openPrefixes.includes(prefix)));
+}
+
+/**
+ * Equals `matchWordStart`, but is faster for a common word: GIN reads all rows
+ * of a prefix such as berlin:*, and skips through those of a whole lexeme.
+ */
+function matchCompletions(
+  word: QueryWord,
+  { prefixesByWord }: Corrections,
+): TsQuery {
+  const { term } = word.form;
+  const prefixes = prefixesByWord.get(word);
+  if (!prefixes || term.length >= MAX_PREFIX_LENGTH) {
+    return matchWordStart(word);
+  }
+  const completions = prefixes.filter(
+    prefix => prefix !== term && prefix.startsWith(term),
+  );
+  return matchAny([
+    matchLexeme(term),
+    ...completions.map(prefix => matchLexeme(prefix, true)),
+  ]);
 }
 
 function matchCorrections(
@@ -83,21 +130,13 @@ function matchCorrections(
   if (!prefixes) {
     return matchWordStart(word);
   }
-  const isUnfinished = getWordFuzziness(word, fuzziness) === 'prefix';
-  const isRedundant = (prefix: string): boolean =>
-    isUnfinished &&
-    prefixes.some(other => other !== prefix && prefix.startsWith(other));
-  return matchAny([
-    matchLexeme(getPhoneticLexeme(word.form)),
-    ...prefixes
-      .filter(prefix => !isRedundant(prefix))
-      .map(prefix =>
-        matchLexeme(
-          prefix,
-          isUnfinished || prefix.length === MAX_PREFIX_LENGTH,
-        ),
-      ),
-  ]);
+  const typoQueries =
+    getWordFuzziness(word, fuzziness) === 'prefix'
+      ? matchUnfinishedCorrections(prefixes)
+      : prefixes.map(prefix =>
+          matchLexeme(prefix, prefix.length === MAX_PREFIX_LENGTH),
+        );
+  return matchAny([matchLexeme(getPhoneticLexeme(word.form)), ...typoQueries]);
 }
 
 /** One query for a typo in each word, and one for typos in several. */
@@ -114,7 +153,7 @@ export function buildTypoQueries(
       words.map(word =>
         word === correctedWord
           ? matchCorrections(word, corrections, fuzziness)
-          : matchWordStart(word),
+          : matchCompletions(word, corrections),
       ),
     ),
   );
@@ -133,11 +172,10 @@ export function buildOtherPlaceQueries(
 ): TsQuery[] {
   const nameWords = words.filter(word => !placeWords.includes(word));
   return [nameWords, ...placeWords.map(word => [...nameWords, word])]
-    .filter(subset => subset.length > 0 && subset.length < words.length)
-    .map(subset =>
-      matchAll([
-        ...subset.map(matchWholeNameWord),
-        matchKinds(['lawyer', 'firm', 'notary']),
-      ]),
-    );
+    .filter(
+      subset =>
+        subset.length < words.length &&
+        subset.some(word => word.expansions.length === 0),
+    )
+    .map(subset => matchAll(subset.map(matchWholeNameWord)));
 }

@@ -1,8 +1,9 @@
 import type { DirectoryKind } from '@siegelpost/contract';
-import type {
-  SearchableEntry,
-  SearchDocument,
-  WordForm,
+import {
+  isStopToken,
+  type SearchableEntry,
+  type SearchDocument,
+  type WordForm,
 } from '@siegelpost/contract/search';
 
 // A term holds only letters and digits, so it never collides with a tag.
@@ -23,9 +24,11 @@ export function listLexemes({
   entry,
   tokens,
 }: SearchDocument<SearchableEntry>): string[] {
-  const lexemes = [getKindLexeme(entry.kind)];
-  for (const { form, field } of tokens) {
-    lexemes.push(form.term);
+  const lexemes = [
+    getKindLexeme(entry.kind),
+    ...tokens.map(({ form }) => form.term),
+  ];
+  for (const { form, field } of tokens.filter(token => !isStopToken(token))) {
     if (field === 'name') {
       lexemes.push(getNameLexeme(form.term));
     }

@@ -73,10 +73,14 @@ async function findLiteralMatches(
     return rankLiteralMatches(query, documents);
   }
 
-  const { entries, fuzziness } = rankLiteralMatches(
-    query,
-    await findDocuments(search, buildNarrowQueries(query.words)),
+  const narrowDocuments = await findDocuments(
+    search,
+    buildNarrowQueries(query.words),
   );
+  const { entries, fuzziness } = rankLiteralMatches(query, [
+    ...documents,
+    ...narrowDocuments,
+  ]);
   if (entries.length >= minCount) {
     return { entries, fuzziness };
   }

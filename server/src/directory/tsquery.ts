@@ -13,12 +13,19 @@ export function matchLexeme(
   return isPrefix ? `'${lexeme}':*` : `'${lexeme}'`;
 }
 
+/** Equal sets of operands give equal text, so that a repeated query runs once. */
+function joinOperands(operands: readonly TsQuery[], operator: string): TsQuery {
+  const distinctOperands = [...new Set(operands)];
+  const text = distinctOperands.join(operator);
+  return distinctOperands.length > 1 ? `(${text})` : text;
+}
+
 export function matchAll(operands: readonly TsQuery[]): TsQuery {
-  return `(${[...new Set(operands)].join(' & ')})`;
+  return joinOperands(operands, ' & ');
 }
 
 export function matchAny(operands: readonly TsQuery[]): TsQuery {
-  return `(${[...new Set(operands)].join(' | ')})`;
+  return joinOperands(operands, ' | ');
 }
 
 export function matchKinds(kinds: readonly DirectoryKind[]): TsQuery {

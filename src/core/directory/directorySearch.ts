@@ -171,7 +171,7 @@ export class DirectorySearch extends SnapshotPublisher<DirectorySearchState> {
     return isOnlySource
       ? localSearch.findAllMatches(query, kind)
       : localSearch
-          .findLiteralMatches(query, kind)
+          .findCertainMatches(query, kind)
           .slice(0, MAX_INSTANT_RESULT_COUNT);
   }
 }

@@ -18,9 +18,9 @@ import Fuse from 'fuse.js';
 import { hasKind } from './entryLists';
 import { TermIndex } from './termIndex';
 
-const MIN_CORRECTED_WORD_LENGTH = 6;
+const MIN_CORRECTED_WORD_LENGTH = 8;
 /** The threshold is the share of a word's letters that may be wrong. */
-const FUSE_OPTIONS = { keys: ['term'], threshold: 0.34, ignoreLocation: true };
+const FUSE_OPTIONS = { keys: ['term'], threshold: 0.26, ignoreLocation: true };
 
 /** Lists are immutable, so a new favourite does not index the courts again. */
 const indexesByList = new WeakMap<readonly DirectoryEntry[], TermIndex>();
@@ -55,12 +55,18 @@ export class LocalSearch {
     return uniqBy(entries, ({ safeId }) => safeId);
   }
 
-  findLiteralMatches(
+  /**
+   * Literal matches that no entry of the backend is likely to beat. So "StA"
+   * is taken for a prosecutor here, not for the start of Staatsgerichtshof.
+   */
+  findCertainMatches(
     query: SearchQuery,
     kind?: DirectoryKind,
   ): DirectoryEntry[] {
-    const documents = this.findDocuments(query, kind, 'none');
-    return rankLiteralMatches(query, documents).entries;
+    const words = query.words.map(word =>
+      word.expansions.length > 0 ? { ...word, allowsPrefix: false } : word,
+    );
+    return this.findLiteralMatches({ ...query, words }, kind);
   }
 
   /** Literal matches, followed by similar ones if those fill no page. */
@@ -83,16 +89,23 @@ export class LocalSearch {
     }));
   }
 
+  private findLiteralMatches(
+    query: SearchQuery,
+    kind: DirectoryKind | undefined,
+  ): DirectoryEntry[] {
+    const documents = this.findDocuments(query, kind, 'none');
+    return rankLiteralMatches(query, documents).entries;
+  }
+
   private findDocuments(
     query: SearchQuery,
     kind: DirectoryKind | undefined,
     fuzziness: Fuzziness,
   ): SearchDocument[] {
     const words = query.words.filter(word => word.necessity === 'required');
-    const documents = this.indexes
+    return this.indexes
       .flatMap(index => index.findDocuments(words, fuzziness))
       .filter(({ entry }) => hasKind(entry, kind));
-    return uniqBy(documents, ({ entry }) => entry.safeId);
   }
 
   /**
