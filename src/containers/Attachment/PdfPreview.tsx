@@ -28,8 +28,6 @@ export function PdfPreview({
 }: PdfPreviewProps): ReactNode {
   const { PdfView } = useServices();
   const [pageCount, setPageCount] = useState<number | null>(null);
-  // Separate from `page`: passing that back would snap the view while it scrolls.
-  const [jump, setJump] = useState({ page, viewKey: 0 });
   const [scale, setScale] = useState(1);
   const [password, setPassword] = useState<string>();
   const [needsPassword, setNeedsPassword] = useState(false);
@@ -47,13 +45,6 @@ export function PdfPreview({
     setNeedsPassword(false);
   };
 
-  const handleJump = (targetPage: number): void => {
-    // The view ignores an unchanged page, so a repeated jump remounts it.
-    const viewKey = jump.viewKey + (targetPage === jump.page ? 1 : 0);
-    setJump({ page: targetPage, viewKey });
-    onPageChange(targetPage);
-  };
-
   if (needsPassword) {
     return (
       <PasswordForm
@@ -65,10 +56,9 @@ export function PdfPreview({
   return (
     <View className="flex-1 bg-inset">
       <PdfView
-        key={jump.viewKey}
         path={path}
         password={password}
-        page={jump.page}
+        page={page}
         scale={scale}
         onLoad={handleLoad}
         onPageChange={onPageChange}
@@ -76,7 +66,11 @@ export function PdfPreview({
       />
       {pageCount !== null && (
         <>
-          <PageCounter page={page} pageCount={pageCount} onJump={handleJump} />
+          <PageCounter
+            page={page}
+            pageCount={pageCount}
+            onJump={onPageChange}
+          />
           <ZoomButtons
             onZoom={factor => setScale(clamp(scale * factor, 1, MAX_SCALE))}
           />

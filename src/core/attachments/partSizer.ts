@@ -3,8 +3,8 @@ import type { Clock } from '../../device/clock';
 import { isOfflineError } from '../api/errors';
 import { CHUNK_BYTES } from './sealedFile';
 
-/** No call to a device service carries more. */
-const MAX_PART_BYTES = 1024 * 1024;
+/** Native modules receive a part as base64, in which this size is 1 MiB. */
+const MAX_PART_BYTES = 3 * CHUNK_BYTES;
 const FAST_PART_MS = 2 * SECOND_MS;
 const SLOW_PART_MS = 8 * SECOND_MS;
 

@@ -45,13 +45,13 @@ function replaceBody(getBody: (body: Uint8Array) => Uint8Array) {
 }
 
 describe('parts', () => {
-  test('grow to 1 MiB on a fast connection', async () => {
-    const [file] = app.receiveFiles(createLargeFixture(11));
+  test('grow to 768 KiB on a fast connection', async () => {
+    const [file] = app.receiveFiles(createLargeFixture(9));
 
     await app.downloadFile(file);
 
     expect(getRequestedChunks().map(([, count]) => count)).toEqual([
-      1, 2, 4, 4,
+      1, 2, 3, 3,
     ]);
   });
 
