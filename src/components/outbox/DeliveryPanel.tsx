@@ -66,13 +66,10 @@ export function DeliveryPanel({
   return (
     <Card>
       {isDelivered && (
-        <View
-          accessible
-          className="flex-row items-center gap-3 bg-success-tint px-4 py-3"
-        >
+        <View className="flex-row items-center gap-3 bg-success-tint px-4 py-3">
           <Icon name={STATUS_STYLES.sent.icon} color="success" />
           <View className="flex-1">
-            <Text size="base" weight="bold" color="success">
+            <Text role="heading" size="base" weight="bold" color="success">
               {t('compose.status.sent')}
             </Text>
             <Text size="xs" color="success">

@@ -26,7 +26,7 @@ function NameWarning({
   const { t } = useTranslation();
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-      <Text size="xs" color="attention" className="grow basis-48">
+      <Text size="xs" color="attention" className="min-w-0 grow basis-48">
         {t(`compose.court.${issue}`, { limit: MAX_COURT_NAME_LENGTH })}{' '}
         <Trans
           i18nKey={

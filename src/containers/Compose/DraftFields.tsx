@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextInput, View } from 'react-native';
+import { type TextInput, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -13,6 +13,9 @@ import { DraftTextInput } from './DraftTextInput';
 import { RecipientsField } from './RecipientsField';
 import { useFieldErrorTexts } from './useFieldErrorTexts';
 
+/** Above this font scale, each reference needs a row of its own. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.1;
+
 const SINGLE_LINE_PROPS = {
   enterKeyHint: 'next',
   submitBehavior: 'submit',
@@ -22,7 +25,6 @@ const REFERENCE_PROPS = {
   ...SINGLE_LINE_PROPS,
   autoCapitalize: 'none',
   autoCorrect: false,
-  containerClassName: 'grow basis-[170px]',
 } as const;
 
 interface DraftFieldsProps {
@@ -37,6 +39,7 @@ export function DraftFields({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const accountId = useActiveAccount().id;
+  const { fontScale } = useWindowDimensions();
   const errors = useFieldErrorTexts(item, isSubmitted);
   const otherReferenceRef = useRef<TextInput>(null);
   const ownReferenceRef = useRef<TextInput>(null);
@@ -44,6 +47,8 @@ export function DraftFields({
   const { draftId, draft } = item;
   const [isBodyPrefilled] = useState(draft.body !== '');
   const isReadOnly = !isEditable(item);
+  const referenceClasses =
+    fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 'w-full' : 'grow basis-[170px]';
 
   // Publishes within the input event; a later update would move the caret.
   const handleChange = (changes: Partial<Draft>): void => {
@@ -74,6 +79,7 @@ export function DraftFields({
         <DraftTextInput
           {...REFERENCE_PROPS}
           ref={otherReferenceRef}
+          containerClassName={referenceClasses}
           label={t('common.otherReference')}
           placeholder={t('compose.fields.referencePlaceholder')}
           value={draft.otherReference}
@@ -85,6 +91,7 @@ export function DraftFields({
         <DraftTextInput
           {...REFERENCE_PROPS}
           ref={ownReferenceRef}
+          containerClassName={referenceClasses}
           label={t('common.ownReference')}
           placeholder={t('compose.fields.referencePlaceholder')}
           value={draft.ownReference}

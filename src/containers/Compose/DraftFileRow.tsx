@@ -100,9 +100,7 @@ export const DraftFileRow = memo(function DraftFileRow({
         >
           <FileIcon mimeType={mimeType} />
           <View className="flex-1">
-            <Text weight="bold" numberOfLines={3}>
-              {fileName}
-            </Text>
+            <Text weight="bold">{fileName}</Text>
             <Text size="xs" color="muted">
               {details}
             </Text>

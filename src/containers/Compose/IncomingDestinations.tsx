@@ -16,6 +16,7 @@ import {
   type DraftTemplate,
   isEditable,
 } from '../../models/outbox';
+import { selectLastExport } from '../../reducers/attachments';
 import { selectMessage } from '../../reducers/mail';
 import { createDraft, selectDrafts } from '../../reducers/outbox';
 import type { RootState } from '../../reducers/rootReducer';
@@ -25,7 +26,7 @@ function selectExportedMessage(
   state: RootState,
   accountId: string,
 ): MailMessage | undefined {
-  const lastExport = state.attachments[accountId]?.lastExport;
+  const lastExport = selectLastExport(state, accountId);
   return lastExport
     ? selectMessage(state, accountId, lastExport.messageId)
     : undefined;

@@ -4,46 +4,13 @@ import { Pressable, View } from 'react-native';
 
 import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
+import { RecipientChip } from '../../components/RecipientChip';
 import { useActiveAccount } from '../../hooks/useActiveAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { DraftRecipient } from '../../models/outbox';
 import { removeRecipient } from '../../reducers/outbox';
-import { Icon } from '../../styles/Icon';
 import { Text } from '../../styles/Text';
-
-interface RecipientChipProps {
-  recipient: DraftRecipient;
-  isReadOnly: boolean;
-  onRemove: () => void;
-}
-
-function RecipientChip({
-  recipient: { displayName, kind },
-  isReadOnly,
-  onRemove,
-}: RecipientChipProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <View className="max-w-full flex-row items-center rounded-[22px] bg-inset pl-3.5">
-      <Icon
-        name={kind === 'court' ? 'bank-outline' : 'account-outline'}
-        size={16}
-      />
-      <Text weight="bold" className="shrink py-1.5 pl-1.5">
-        {displayName}
-      </Text>
-      <IconButton
-        icon="close"
-        iconSize={18}
-        label={t('compose.fields.removeRecipient', { name: displayName })}
-        isDisabled={isReadOnly}
-        onPress={onRemove}
-        className="-ml-1.5"
-      />
-    </View>
-  );
-}
 
 interface RecipientsFieldProps {
   draftId: string;
@@ -76,34 +43,37 @@ export const RecipientsField = memo(function RecipientsField({
       <Text size="xs" color={error ? 'danger' : 'muted'}>
         {t('compose.fields.recipients')}
       </Text>
-      <View className="flex-row flex-wrap items-center gap-2">
-        {recipients.map(recipient => (
-          <RecipientChip
-            key={recipient.safeId}
-            recipient={recipient}
-            isReadOnly={isReadOnly}
-            onRemove={() =>
-              dispatch(removeRecipient(accountId, draftId, recipient.safeId))
-            }
-          />
-        ))}
-        {recipients.length === 0 && (
-          <Pressable
-            role="button"
-            onPress={handleSearch}
-            className="min-h-11 flex-1 justify-center active:opacity-50"
-          >
-            <Text size="base" color="muted">
-              {t('compose.fields.searchDirectory')}
-            </Text>
-          </Pressable>
-        )}
+      <View className="flex-row items-end gap-2">
+        <View className="flex-1 flex-row flex-wrap gap-2">
+          {recipients.map(recipient => (
+            <RecipientChip
+              key={recipient.safeId}
+              name={recipient.displayName}
+              kind={recipient.kind}
+              isReadOnly={isReadOnly}
+              onRemove={() =>
+                dispatch(removeRecipient(accountId, draftId, recipient.safeId))
+              }
+            />
+          ))}
+          {recipients.length === 0 && (
+            <Pressable
+              role="button"
+              onPress={handleSearch}
+              className="min-h-11 flex-1 justify-center active:opacity-50"
+            >
+              <Text size="base" color="muted">
+                {t('compose.fields.searchDirectory')}
+              </Text>
+            </Pressable>
+          )}
+        </View>
         <IconButton
           icon="account-search-outline"
           label={t('compose.fields.addRecipient')}
           isDisabled={isReadOnly}
           onPress={handleSearch}
-          className="ml-auto bg-inset"
+          className="bg-inset"
         />
       </View>
       <FieldError error={error} />

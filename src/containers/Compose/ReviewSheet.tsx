@@ -48,7 +48,9 @@ function AddressCard({ draft }: { draft: Draft }): ReactNode {
         />
       ))}
       <View accessible className="px-4 py-3">
-        <Text weight="semibold">{draft.subject}</Text>
+        <Text weight="semibold" numberOfLines={3}>
+          {draft.subject}
+        </Text>
         {details.length > 0 && (
           <Text size="xs" color="muted">
             {details.join(' · ')}
