@@ -27,15 +27,13 @@ describe('pickFiles', () => {
   });
 
   test("F4: a copy has a fixed name, and reports the provider's name", async () => {
-    jest
-      .mocked(keepLocalCopy)
-      .mockImplementation(async ({ files: [file] }) => [
-        {
-          status: 'success',
-          sourceUri: file.uri,
-          localUri: `file:///my%20cache/${file.fileName}`,
-        },
-      ]);
+    jest.mocked(keepLocalCopy).mockImplementation(async ({ files: [file] }) => [
+      {
+        status: 'success',
+        sourceUri: file.uri,
+        localUri: `file:///my%20cache/${file.fileName}`,
+      },
+    ]);
 
     expect((await pickers.pickFiles()).files).toEqual([
       {
@@ -99,11 +97,9 @@ describe('pickPhotos', () => {
     'on %s names %s (%s) as %s',
     async (os, fileName, type, expectedName) => {
       setPlatform(os);
-      jest
-        .mocked(launchImageLibrary)
-        .mockResolvedValue({
-          assets: [{ uri: 'file:///tmp/photo', fileName, type }],
-        });
+      jest.mocked(launchImageLibrary).mockResolvedValue({
+        assets: [{ uri: 'file:///tmp/photo', fileName, type }],
+      });
 
       expect((await pickers.pickPhotos()).files).toMatchObject([
         { path: '/tmp/photo', fileName: expectedName },
