@@ -6,6 +6,9 @@ import { CodeField } from 'react-native-confirmation-code-field';
 
 import { APP_PIN_LENGTH } from '../../constants/lock';
 
+/** The library lays its input over the cells, faint but not invisible. */
+const INPUT_STYLE = { color: 'transparent' };
+
 interface PinCellsProps {
   pin: string;
   hasError: boolean;
@@ -43,6 +46,7 @@ export function PinCells({
         contextMenuHidden
         autoComplete="off"
         inputMode="none"
+        textInputStyle={INPUT_STYLE}
         onChangeText={text => onChange(text.replace(/\D/g, ''))}
         renderCell={({ index, symbol }) => (
           <View
