@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 
+import { deburr } from 'es-toolkit';
 import PdfDocument from 'pdfkit';
 
 import type { Paper } from './sampleCase';
@@ -17,8 +18,10 @@ function drawLetterhead(
   title: string,
   { author, caption, reference, date }: Letterhead,
 ): void {
+  // The standard PDF fonts lack the letters of Latin Extended-A.
+  const authorText = author.replace(/[Ā-ſ]/g, deburr);
   const centered = { align: 'center' } as const;
-  pdf.font('Times-Bold').fontSize(20).text(author, centered).moveDown(1.5);
+  pdf.font('Times-Bold').fontSize(20).text(authorText, centered).moveDown(1.5);
   pdf.font('Times-Roman').fontSize(12);
   pdf.text(reference ? `Az.: ${reference}` : ' ', { continued: true });
   pdf.text(date, { align: 'right' }).moveDown(3);

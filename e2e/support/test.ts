@@ -21,6 +21,10 @@ interface Fixtures extends Record<LoginRole, DevMailbox> {
   device: DeviceDriver;
 }
 
+interface WorkerFixtures {
+  pendingDrops: Promise<void>[];
+}
+
 async function provideSignedIn(
   mailbox: DevMailbox,
   provide: (mailbox: DevMailbox) => Promise<void>,
@@ -30,9 +34,19 @@ async function provideSignedIn(
 }
 
 /** Every test has a database, a backend and a preview origin of its own. */
-export const test = baseTest.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright parses this pattern.
-  backend: async ({}, provide) => {
+export const test = baseTest.extend<Fixtures, WorkerFixtures>({
+  // Dropping a database waits for a checkpoint, so the next test starts first.
+  pendingDrops: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright parses this pattern.
+    async ({}, provide) => {
+      const drops: Promise<void>[] = [];
+      await provide(drops);
+      await Promise.all(drops);
+    },
+    { scope: 'worker' },
+  ],
+
+  backend: async ({ pendingDrops }, provide) => {
     const { keysDirectory, templateDatabaseName } = getTestRun();
     const database = await createTemporaryDatabase(templateDatabaseName);
     try {
@@ -41,7 +55,7 @@ export const test = baseTest.extend<Fixtures>({
       await provide(backend);
       await backend.stop();
     } finally {
-      await database.drop();
+      pendingDrops.push(database.drop());
     }
   },
 

@@ -51,7 +51,7 @@ export function ScannerView({
         <CodeButton
           key={safeId}
           title={name}
-          detail={`Certificate PIN ${certificatePin}`}
+          detail={`Certificate PIN: ${certificatePin}`}
           request={{ safeId, isExpired: false }}
         />
       ))}

@@ -1,14 +1,15 @@
 .stage {
-  position: relative;
-  overflow: clip;
+  display: flex;
+  padding: 24px;
+  overflow: auto;
 }
 
 .device {
-  position: absolute;
-  top: 50%;
-  left: 50%;
   display: flex;
+  flex: none;
   flex-direction: column;
+  height: clamp(600px, 100%, 844px);
+  margin: auto;
   overflow: clip;
   border-radius: 24px;
   background: var(--surface);
@@ -16,10 +17,14 @@
     0 0 0 10px #0a0a0a,
     0 0 0 12px #565b63,
     0 24px 64px rgb(0 0 0 / 35%);
-  translate: -50% -50%;
 
   &.phone {
-    border-radius: 46px;
+    width: min(100%, 390px);
+    border-radius: 42px;
+  }
+
+  &.tablet {
+    width: clamp(740px, 100%, 1194px);
   }
 
   iframe {

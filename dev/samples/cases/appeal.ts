@@ -1,6 +1,7 @@
 import { COLLEAGUE, LAWYER } from '../correspondents';
 import { formatCourtBody, formatFormalBody } from '../messageBodies';
-import { createDecision, createOrder } from '../papers/courtPapers';
+import { APPEAL_NOTICE } from '../papers/appealNotice';
+import { createOrder } from '../papers/courtPapers';
 import { createBrief } from '../papers/lawyerPapers';
 import type { SampleCase } from '../sampleCase';
 import { FILING_YEAR } from '../sampleDates';
@@ -95,17 +96,7 @@ export const APPEAL_CASE: SampleCase = {
       body: formatCourtBody(
         'anliegenden Beschluss erhalten Sie gegen Empfangsbekenntnis.',
       ),
-      papers: [
-        {
-          ...createDecision(
-            'Hinweisbeschluss',
-            'Der Senat beabsichtigt, die Berufung nach § 522 Abs. 2 ZPO zurückzuweisen. Es besteht Gelegenheit zur Stellungnahme binnen drei Wochen.',
-            'Die Berufung hat offensichtlich keine Aussicht auf Erfolg. Die Auslegung des Vertrags durch das Landgericht lässt keinen Rechtsfehler erkennen.',
-          ),
-          isSigned: true,
-        },
-        createOrder('Wiedervorlage nach Fristablauf.'),
-      ],
+      papers: [APPEAL_NOTICE, createOrder('Wiedervorlage nach Fristablauf.')],
       receipt: 'pending',
       isUnread: true,
     },

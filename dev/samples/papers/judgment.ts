@@ -17,7 +17,6 @@ export const JUDGMENT: Paper = {
         '1. Die Beklagte wird verurteilt, an die Klägerin 84.300,00 € nebst Zinsen in Höhe von fünf Prozentpunkten über dem Basiszinssatz seit Rechtshängigkeit zu zahlen. Im Übrigen wird die Klage abgewiesen.',
         '2. Von den Kosten des Rechtsstreits tragen die Klägerin ein Viertel und die Beklagte drei Viertel.',
         '3. Das Urteil ist gegen Sicherheitsleistung in Höhe von 110 % des jeweils zu vollstreckenden Betrags vorläufig vollstreckbar.',
-        '4. Der Streitwert wird auf 112.400,00 € festgesetzt.',
       ],
     },
     {

@@ -55,7 +55,7 @@ function renderCodeView(texts: PageTexts): string {
       <div class="card">
         <div class="code">
           <canvas id="qr-code" role="img" aria-label="${texts.codeLabel}"></canvas>
-          <p class="badge" role="timer">${texts.validFor} <span id="countdown"></span></p>
+          <p class="badge" role="timer">${texts.validFor} <span id="countdown"></span> min</p>
           <small id="code-safe-id"></small>
         </div>
         <ol>${texts.steps.map(step => `<li>${step}</li>`).join('')}</ol>

@@ -1,0 +1,79 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { waitForAnimations } from './animations';
+import type { AppDriver } from './app';
+import { test as baseTest } from './test';
+
+type Name = string | RegExp;
+
+const SWIPE_DISTANCE = 170;
+
+/** Steps through the mail panes that work in the stacked and the split layout. */
+class MailScreens {
+  constructor(
+    private readonly page: Page,
+    private readonly app: AppDriver,
+  ) {}
+
+  getButton(name: Name): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  getHeading(name: Name): Locator {
+    return this.page.getByRole('heading', { name, exact: true });
+  }
+
+  getRow(subject: string): Locator {
+    return this.page.getByRole('button', { name: `, ${subject}, ` });
+  }
+
+  /** Matches a folder's button with or without its unread count. */
+  getFolder(name: string): Locator {
+    return this.getButton(new RegExp(`^${name}(,|$)`));
+  }
+
+  async openFolder(name: string): Promise<void> {
+    await this.getFolder(name).click();
+    await this.getHeading(name).waitFor();
+  }
+
+  async openMessage(subject: string): Promise<void> {
+    await this.getRow(subject).click();
+    await this.getHeading(subject).waitFor();
+  }
+
+  /** A split layout already shows the previous pane. */
+  async showPreviousPane(): Promise<void> {
+    if (!this.app.isTablet) {
+      await this.getButton('Back').click();
+    }
+  }
+
+  async confirmReceipt(): Promise<void> {
+    await this.getButton('Confirm receipt').click();
+    await this.getButton(/^Confirm as of/).click();
+  }
+
+  async swipeRow(subject: string, direction: 'left' | 'right'): Promise<void> {
+    const { mouse } = this.page;
+    const row = this.getRow(subject);
+    await row.hover();
+    const center = await this.getCenter(row);
+    const distance = direction === 'left' ? -SWIPE_DISTANCE : SWIPE_DISTANCE;
+    await mouse.down();
+    await mouse.move(center.x + distance, center.y, { steps: 8 });
+    await mouse.up();
+    await waitForAnimations(this.page);
+  }
+
+  getCenter(locator: Locator): Promise<{ x: number; y: number }> {
+    return locator.evaluate(element => {
+      const { x, y, width, height } = element.getBoundingClientRect();
+      return { x: x + width / 2, y: y + height / 2 };
+    });
+  }
+}
+
+export const test = baseTest.extend<{ mail: MailScreens }>({
+  mail: ({ page, app }, provide) => provide(new MailScreens(page, app)),
+});
