@@ -72,7 +72,7 @@ export const receipts: typeof english = {
       certificate: 'Zertifikatsprüfung fehlgeschlagen.',
     },
     reason: 'Begründung (erforderlich)',
-    placeholder: 'Oben einen Grund wählen oder frei formulieren',
+    placeholder: 'Grund wählen oder frei formulieren',
     tooLong_one: 'Die Begründung ist 1 Zeichen zu lang.',
     tooLong_other: 'Die Begründung ist {{count}} Zeichen zu lang.',
   },

@@ -67,7 +67,7 @@ export const receipts = {
       certificate: 'The certificate check failed.',
     },
     reason: 'Reason (required)',
-    placeholder: 'Start with a ground above, or write your own',
+    placeholder: 'Choose a ground or write your own',
     tooLong_one: 'The reason is 1 character too long.',
     tooLong_other: 'The reason is {{count}} characters too long.',
   },

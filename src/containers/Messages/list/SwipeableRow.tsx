@@ -2,6 +2,7 @@ import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
+  SwipeDirection,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { Tone } from '../../../styles/tones';
@@ -17,6 +18,7 @@ interface SwipeableRowProps {
   children: ReactNode;
 }
 
+/** Swiping right toggles the read state; swiping left reveals two buttons. */
 export function SwipeableRow({
   actions,
   isEnabled,
@@ -31,6 +33,13 @@ export function SwipeableRow({
     const swipeable = swipeableRef.current;
     return isSwiped ? () => swipeable?.close() : undefined;
   }, [isSwiped]);
+
+  const handleWillOpen = (direction: SwipeDirection): void => {
+    if (direction === SwipeDirection.RIGHT) {
+      swipeableRef.current?.close();
+      actions.toggleRead.onPress();
+    }
+  };
 
   const renderButton = (action: MessageAction, tone: Tone): ReactNode =>
     isSwiped && (
@@ -51,6 +60,7 @@ export function SwipeableRow({
       overshootLeft={false}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => onSwipedChange(true)}
+      onSwipeableWillOpen={handleWillOpen}
       onSwipeableClose={() => onSwipedChange(false)}
       renderLeftActions={() => (
         <View className="w-24 flex-row">
