@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldError';
 import { BIOMETRICS_ICONS } from '../../components/pin/biometricsIcons';
 import { ScrollBody } from '../../components/ScrollBody';
 import type { BiometricsKind } from '../../device/biometrics';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useEnableBiometrics } from '../../hooks/useEnableBiometrics';
-import { useErrorToast } from '../../hooks/useErrorToast';
 import { Icon } from '../../styles/Icon';
 import { Text } from '../../styles/Text';
 
@@ -25,14 +25,17 @@ export function BiometricsOffer({
 }: BiometricsOfferProps): ReactNode {
   const { t } = useTranslation();
   const enableBiometrics = useEnableBiometrics();
-  const showError = useErrorToast();
+  const [error, setError] = useState<string | null>(null);
   const [isBusy, setIsBusy] = useState(false);
   useAnnouncement(t('onboarding.appPin.biometricsTitle'));
 
   const handleChoice = async (isAccepted: boolean): Promise<void> => {
     setIsBusy(true);
-    if (!isAccepted || (await enableBiometrics())) {
-      await onDone().catch(showError);
+    setError(null);
+    if (isAccepted && !(await enableBiometrics())) {
+      setError(t('unlock.biometrics.notEnabled'));
+    } else {
+      await onDone().catch(() => setError(t('unlock.storageFailure')));
     }
     setIsBusy(false);
   };
@@ -53,6 +56,7 @@ export function BiometricsOffer({
         </View>
       </ScrollBody>
       <BottomBar>
+        <FieldError error={error} />
         <Button
           label={t('onboarding.appPin.useBiometrics')}
           isBusy={isBusy}

@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { BIOMETRICS_ICONS } from '../../components/pin/biometricsIcons';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SwitchRow } from '../../components/SwitchRow';
+import { showToast } from '../../components/Toast';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useEnableBiometrics } from '../../hooks/useEnableBiometrics';
 import { useErrorToast } from '../../hooks/useErrorToast';
@@ -23,10 +24,10 @@ export function SecuritySection(): ReactNode {
 
   const handleBiometricsChange = async (isEnabled: boolean): Promise<void> => {
     setIsSwitching(true);
-    if (isEnabled) {
-      await enableBiometrics();
-    } else {
+    if (!isEnabled) {
       await dispatch(disableBiometrics()).catch(showError);
+    } else if (!(await enableBiometrics())) {
+      showToast({ text: t('unlock.biometrics.notEnabled'), isError: true });
     }
     setIsSwitching(false);
   };

@@ -16,9 +16,9 @@ import {
 export function UnlockScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { biometricsKind, biometricsSetting, isConcealed } =
+  const { biometricsKind, biometricsSetting, isConcealed, timeoutCount } =
     useAppSelector(selectLock);
-  const hasPromptedRef = useRef(false);
+  const promptedTimeoutCountRef = useRef<number | null>(null);
 
   const promptForBiometrics = useCallback((): void => {
     void dispatch(
@@ -29,13 +29,13 @@ export function UnlockScreen(): ReactNode {
     );
   }, [dispatch, t]);
 
-  // Only once: the prompt itself conceals the app, so a cancel would reopen it.
+  // Once per timeout: the prompt conceals the app, so a cancel would reopen it.
   useEffect(() => {
-    if (!isConcealed && !hasPromptedRef.current) {
-      hasPromptedRef.current = true;
+    if (!isConcealed && promptedTimeoutCountRef.current !== timeoutCount) {
+      promptedTimeoutCountRef.current = timeoutCount;
       promptForBiometrics();
     }
-  }, [isConcealed, promptForBiometrics]);
+  }, [isConcealed, promptForBiometrics, timeoutCount]);
 
   const biometricsAction =
     biometricsSetting === 'on' && biometricsKind

@@ -21,12 +21,15 @@ export interface LockState extends AttemptState, BiometricUnlockState {
   isLocked: boolean;
   /** The app is not active. Ends in the snapshot that decides `isLocked`. */
   isConcealed: boolean;
+  /** Increases with each background timeout, also while already locked. */
+  timeoutCount: number;
 }
 
 export const INITIAL_LOCK_STATE: LockState = {
   isPinSet: false,
   isLocked: false,
   isConcealed: false,
+  timeoutCount: 0,
   failedAttemptCount: 0,
   remainingLockoutSeconds: 0,
   biometricsKind: null,
@@ -156,11 +159,12 @@ export class AppLock extends SnapshotPublisher<LockState> {
       this.publish({ isConcealed: true });
       return;
     }
-    const { isLocked, isPinSet } = this.getSnapshot();
-    const hasTimedOut = this.backgroundTimer.hasTimedOut();
+    const { isLocked, isPinSet, timeoutCount } = this.getSnapshot();
+    const hasTimedOut = isPinSet && this.backgroundTimer.hasTimedOut();
     this.backgroundTimer.stop();
     this.publish({
-      isLocked: isLocked || (isPinSet && hasTimedOut),
+      isLocked: isLocked || hasTimedOut,
+      timeoutCount: hasTimedOut ? timeoutCount + 1 : timeoutCount,
       isConcealed: false,
     });
     void this.biometrics.refreshKind();

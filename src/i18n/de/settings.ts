@@ -33,9 +33,9 @@ export const settings: typeof english = {
     fingerprint: 'Fingerabdruck (SHA-256)',
     activate: 'Zu diesem Postfach wechseln',
     remove: 'Postfach entfernen',
-    removeTitle: '{{name}} entfernen?',
+    removeTitle: 'Dieses Postfach entfernen?',
     removeText:
-      'Zertifikat, gespeicherte Post und Entwürfe werden von diesem Gerät gelöscht. Das Postfach und seine Post bleiben auf dem Server.',
+      'Zertifikat, gespeicherte Post und Entwürfe von {{name}} werden auf diesem Gerät gelöscht. Das Postfach und seine Post bleiben auf dem Server.',
     removed: 'Postfach entfernt',
   },
 };

@@ -24,7 +24,7 @@ export const unlock: typeof english = {
     promptTitle: 'Siegelpost entsperren',
     promptCancel: 'PIN verwenden',
     enablePromptTitle: 'Biometrie einschalten',
-    notEnabled: 'Biometrie wurde nicht eingeschaltet. Ihre PIN gilt weiterhin.',
+    notEnabled: 'Biometrie wurde nicht eingeschaltet.',
     changedTitle: 'Biometrie wurde ausgeschaltet',
     changedText:
       'Die Gesichter oder Fingerabdrücke auf diesem Gerät wurden geändert. Nach Eingabe der PIN können Sie Biometrie in den Einstellungen wieder einschalten.',

@@ -31,9 +31,9 @@ export const settings = {
     fingerprint: 'Fingerprint (SHA-256)',
     activate: 'Switch to this mailbox',
     remove: 'Remove mailbox',
-    removeTitle: 'Remove {{name}}?',
+    removeTitle: 'Remove this mailbox?',
     removeText:
-      'Its certificate, saved mail and drafts are deleted from this device. The mailbox and its mail stay on the server.',
+      'The certificate, saved mail and drafts of {{name}} are deleted from this device. The mailbox and its mail stay on the server.',
     removed: 'Mailbox removed',
   },
 };

@@ -22,7 +22,7 @@ export const unlock = {
     promptTitle: 'Unlock Siegelpost',
     promptCancel: 'Use PIN',
     enablePromptTitle: 'Turn on biometric unlock',
-    notEnabled: 'Biometric unlock was not turned on. Your PIN works as before.',
+    notEnabled: 'Biometric unlock was not turned on.',
     changedTitle: 'Biometric unlock was turned off',
     changedText:
       'The faces or fingerprints on this device have changed. Enter your PIN, then turn it on again in Settings.',

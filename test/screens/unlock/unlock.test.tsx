@@ -126,6 +126,14 @@ describe('after a biometric prompt failed', () => {
     expect(screen.getByRole('button', { name: /^Inbox/ })).toBeOnTheScreen();
   });
 
+  test('another 6 minutes in the background prompt again', async () => {
+    await flushUpdates(() => spendTimeInBackground(device, 6 * MINUTE_MS));
+
+    expect(
+      await screen.findByRole('button', { name: /^Inbox/ }),
+    ).toBeOnTheScreen();
+  });
+
   test('the prompt does not reopen when it returns the focus to the app', async () => {
     await flushUpdates(() => device.appLifecycle.setState('inactive'));
     await flushUpdates(() => device.appLifecycle.setState('active'));
