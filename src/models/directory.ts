@@ -12,7 +12,7 @@ export interface DirectoryState {
   recents: readonly DirectoryEntry[];
 }
 
-/** `idle`: too little is typed. `offline` and `failed`: the last request did. */
+/** `idle`: too little is typed. `failed`: the backend refused the last request. */
 type SearchStatus = 'idle' | 'loading' | 'loaded' | 'offline' | 'failed';
 
 export interface DirectorySearchState {

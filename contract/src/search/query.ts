@@ -15,7 +15,7 @@ const MAX_WORD_COUNT = 16;
 const SINGLE_DIGIT = /^\d$/;
 /** The gap in "Amts gericht" and "Ober-Landesgericht". */
 const COURT_TYPE_GAP =
-  /(?<=amts|land|landes|bundes|ober|kammer|arbeits|sozial|finanz|verwaltungs)[\s-]+(?=(?:landes|arbeits|sozial|verwaltungs)?gericht)/gi;
+  /(?<=amts|land|landes|bundes|ober|kammer|arbeits|sozial|finanz|verwaltungs)[\s-]+(?=(?:landes|arbeits|sozial|verwaltungs)?[ -]?gericht)/gi;
 const DOTTED_IDENTIFIER = /[a-z0-9][\w-]+(?:\.[\w-]+){2,}/g;
 
 /**

@@ -23,6 +23,9 @@ const PROSECUTOR_GENERAL =
   'Generalstaatsanwaltschaft, Staatsanwaltschaft Oberlandesgericht';
 
 const INSTITUTION_EXPANSIONS = parseExpansions({
+  Gericht: `Amtsgericht, Landgericht, Oberlandesgericht, Arbeitsgericht,
+    Landesarbeitsgericht, Verwaltungsgericht, ${HIGHER_ADMINISTRATIVE_COURT},
+    Sozialgericht, Landessozialgericht, Finanzgericht`,
   AG: 'Amtsgericht, Aktiengesellschaft',
   AmtsG: 'Amtsgericht',
   FamG: 'Familiengericht, Amtsgericht',
@@ -106,6 +109,7 @@ const PLACE_EXPANSIONS = parseExpansions({
   SH: 'Schleswig Holstein',
   Bay: 'Bayern',
   Brsg: 'Breisgau',
+  Hann: 'Hannoversch',
   Obb: 'Oberbayern',
   Oldb: 'Oldenburg',
   Oldbg: 'Oldenburg',

@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { DirectoryEntry } from '@siegelpost/contract';
 import { clsx } from 'clsx';
 import {
@@ -9,7 +8,7 @@ import {
   useRef,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { BottomSpacer } from '../../components/BottomSpacer';
 import { CardSegment } from '../../components/CardSegment';
@@ -26,8 +25,8 @@ import { SearchNotices } from './SearchNotices';
 import { SearchStatus } from './SearchStatus';
 import type { RecipientSelection } from './useRecipientSelection';
 
-/** New results start at the top, even if a visible row is among them. */
-const SCROLL_ANCHORING = { disabled: true };
+/** In screen heights. Small, because each keystroke renders these rows anew. */
+const RENDER_WINDOW_SIZE = 3;
 
 interface EntryListProps {
   accountId: string;
@@ -44,7 +43,7 @@ export function EntryList({
 }: EntryListProps): ReactNode {
   const { t } = useTranslation();
   const { showSheet } = useSheets();
-  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const listRef = useRef<FlatList<ListItem>>(null);
   const directory = useAppSelector(state => selectDirectory(state, accountId));
   const items = useMemo(
     () => getListItems(directory, searchState),
@@ -101,32 +100,31 @@ export function EntryList({
   );
 
   return (
-    <View className="flex-1 px-4">
-      <FlashList
-        ref={listRef}
-        data={items}
-        keyExtractor={({ entry }) => entry.safeId}
-        renderItem={({ item }) => renderItem(item)}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
-        onEndReached={handleEndReached}
-        ListHeaderComponent={
-          <SearchNotices directory={directory} searchState={searchState} />
-        }
-        ListFooterComponent={
-          <>
-            <SearchStatus
-              search={search}
-              searchState={searchState}
-              isDirectoryLoaded={directory.isLoaded}
-              hasRows={items.length > 0}
-            />
-            <BottomSpacer />
-          </>
-        }
-      />
-    </View>
+    <FlatList
+      ref={listRef}
+      data={items}
+      keyExtractor={({ entry }) => entry.safeId}
+      renderItem={({ item }) => renderItem(item)}
+      windowSize={RENDER_WINDOW_SIZE}
+      contentContainerClassName="px-4"
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      onEndReachedThreshold={0.5}
+      onEndReached={handleEndReached}
+      ListHeaderComponent={
+        <SearchNotices directory={directory} searchState={searchState} />
+      }
+      ListFooterComponent={
+        <>
+          <SearchStatus
+            search={search}
+            searchState={searchState}
+            isDirectoryLoaded={directory.isLoaded}
+            hasRows={items.length > 0}
+          />
+          <BottomSpacer />
+        </>
+      }
+    />
   );
 }

@@ -14,6 +14,9 @@ import { Text } from '../../styles/Text';
 import { formatAddress } from './address';
 import type { SelectionStatus } from './useRecipientSelection';
 
+/** In large text, the sheet's title may cut off a longer name. */
+const MAX_TITLE_LENGTH = 40;
+
 interface EntrySheetProps {
   accountId: string;
   entry: DirectoryEntry;
@@ -34,7 +37,9 @@ export function EntrySheet({
     selectIsFavourite(state, accountId, entry.safeId),
   );
 
+  const isNameLong = entry.name.length > MAX_TITLE_LENGTH;
   const fields = [
+    { label: t('directory.fullName'), value: isNameLong ? entry.name : null },
     { label: t('directory.firm'), value: entry.firm },
     { label: t('directory.address'), value: formatAddress(entry) },
     { label: t('directory.safeId'), value: entry.safeId },

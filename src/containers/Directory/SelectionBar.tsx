@@ -1,11 +1,9 @@
-import { type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { ScrollView } from 'react-native';
 
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
-import { Icon } from '../../styles/Icon';
-import { Text } from '../../styles/Text';
+import { RecipientChip } from '../../components/RecipientChip';
 import type { RecipientSelection } from './useRecipientSelection';
 
 interface SelectionBarProps {
@@ -20,28 +18,24 @@ export function SelectionBar({
   label,
   onConfirm,
 }: SelectionBarProps): ReactNode {
-  const { t } = useTranslation();
+  const chipsRef = useRef<ScrollView>(null);
   return (
-    <BottomBar className="gap-1 pb-3 pt-1">
+    <BottomBar className="gap-2 pb-3 pt-2">
       <ScrollView
+        ref={chipsRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2 px-4"
+        onContentSizeChange={() => chipsRef.current?.scrollToEnd()}
       >
         {selection.entries.map(entry => (
-          <Pressable
+          <RecipientChip
             key={entry.safeId}
-            role="button"
-            aria-label={t('directory.deselectEntry', { name: entry.name })}
-            onPress={() => selection.toggleEntry(entry)}
-            className="min-h-11 justify-center active:opacity-60"
-          >
-            <View className="flex-row items-center gap-1 rounded-full bg-inset py-1.5 pl-3 pr-2">
-              <Text weight="bold">{entry.name}</Text>
-              <Icon name="close" size={16} />
-            </View>
-          </Pressable>
+            name={entry.name}
+            kind={entry.kind}
+            onRemove={() => selection.toggleEntry(entry)}
+          />
         ))}
       </ScrollView>
       <Button label={label} onPress={onConfirm} className="mx-4" />

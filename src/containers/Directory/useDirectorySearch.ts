@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import type { DirectorySearch } from '../../core/directory/directorySearch';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -21,7 +21,7 @@ export function useDirectorySearch(
     [dispatch, accountId],
   );
   const state = useSyncExternalStore(
-    listener => search.subscribe(listener),
+    useCallback(listener => search.subscribe(listener), [search]),
     () => search.getSnapshot(),
   );
   const lastSyncAt = useAppSelector(

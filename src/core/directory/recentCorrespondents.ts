@@ -1,28 +1,11 @@
-import type {
-  DirectoryEntry,
-  MessageSummary,
-  Recipient,
-} from '@siegelpost/contract';
+import type { DirectoryEntry } from '@siegelpost/contract';
 import { orderBy, uniqBy } from 'es-toolkit';
 
 import type { MessageIndex } from '../../models/mail';
+import { listCorrespondents } from '../mail/correspondents';
 
 const MAX_RECENT_COUNT = 20;
 const SCANNED_MESSAGES_PER_FOLDER = 200;
-
-function getCorrespondents(message: MessageSummary): Recipient[] {
-  if (message.receivedAt === null) {
-    return message.recipients;
-  }
-  return [
-    {
-      safeId: message.senderSafeId,
-      displayName: message.senderName,
-      kind: message.senderKind,
-      city: message.senderCity,
-    },
-  ];
-}
 
 /** Senders and recipients, newest first, with only what their messages say. */
 export function listRecentCorrespondents(
@@ -33,7 +16,7 @@ export function listRecentCorrespondents(
     rows.slice(0, SCANNED_MESSAGES_PER_FOLDER),
   );
   const correspondents = orderBy(latestMessages, ['sentAt'], ['desc'])
-    .flatMap(getCorrespondents)
+    .flatMap(listCorrespondents)
     .filter(({ safeId }) => safeId !== ownSafeId);
   return uniqBy(correspondents, ({ safeId }) => safeId)
     .slice(0, MAX_RECENT_COUNT)
