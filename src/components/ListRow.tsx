@@ -13,6 +13,8 @@ interface ListRowProps extends Pick<
   subtitle?: string;
   color?: TextColor;
   subtitleColor?: TextColor;
+  /** Truncates the title and the subtitle. */
+  numberOfLines?: number;
   icon?: IconName;
   /** An avatar or tile in place of `icon`; the title becomes a bold name. */
   leading?: ReactNode;
@@ -30,6 +32,7 @@ export function ListRow({
   subtitle,
   color = 'ink',
   subtitleColor = 'muted',
+  numberOfLines,
   icon,
   leading,
   trailing,
@@ -47,11 +50,12 @@ export function ListRow({
           size={leading ? 'sm' : 'base'}
           weight={leading ? 'bold' : 'medium'}
           color={color}
+          numberOfLines={numberOfLines}
         >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text size="xs" color={subtitleColor}>
+          <Text size="xs" color={subtitleColor} numberOfLines={numberOfLines}>
             {subtitle}
           </Text>
         )}

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -16,10 +17,13 @@ export function Screen({
   background = 'canvas',
   children,
 }: ScreenProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
   return (
     // Edge-to-edge Android does not resize the window, so both platforms pad.
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard may cover the padding that the footer has for the home bar.
+      keyboardVerticalOffset={footer ? -bottom : 0}
       className={clsx(
         'flex-1',
         background === 'canvas' ? 'bg-canvas' : 'bg-surface',

@@ -31,6 +31,7 @@ function selectPaneCount(state: RootState): number {
 }
 
 interface SelectionFollowerProps {
+  paneNames: string[];
   state: NavigationState;
   navigation: { dispatch: (action: NavigationAction) => void };
   children: ReactNode;
@@ -38,31 +39,41 @@ interface SelectionFollowerProps {
 
 /** Pushes and pops panes until the stack matches the selection. */
 function SelectionFollower({
+  paneNames,
   state,
   navigation,
   children,
 }: SelectionFollowerProps): ReactNode {
-  const paneCount = useAppSelector(selectPaneCount);
   useEffect(() => {
-    if (state.routes.length !== paneCount) {
-      const routes = PANE_NAMES.slice(0, paneCount).map((name, index) => ({
+    if (state.routes.length !== paneNames.length) {
+      const routes = paneNames.map((name, index) => ({
         name,
         key: state.routes[index]?.key,
       }));
       navigation.dispatch(
-        CommonActions.reset({ index: paneCount - 1, routes }),
+        CommonActions.reset({ index: routes.length - 1, routes }),
       );
     }
-  }, [navigation, paneCount, state]);
+  }, [navigation, paneNames, state]);
   return children;
 }
 
 /** The phone layout. Going back by gesture or button clears the selection. */
 export function MailStack(): ReactNode {
   const dispatch = useAppDispatch();
+  const paneCount = useAppSelector(selectPaneCount);
+  const paneNames = PANE_NAMES.slice(0, paneCount);
   return (
     <Stack.Navigator
-      layout={props => <SelectionFollower {...props} />}
+      // A rotation mounts the stack while a message is already selected.
+      UNSTABLE_router={router => ({
+        getInitialState: options =>
+          router.getRehydratedState(
+            { routes: paneNames.map(name => ({ name })) },
+            options,
+          ),
+      })}
+      layout={props => <SelectionFollower {...props} paneNames={paneNames} />}
       screenOptions={{ headerShown: false }}
     >
       <Stack.Screen name="Folders" component={FoldersPane} />
