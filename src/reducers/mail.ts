@@ -1,7 +1,6 @@
 import type { MessageMove } from '../core/sync/mailActions';
 import { INITIAL_MAIL_STATE } from '../core/sync/mailSync';
 import type { MailMessage, MailState } from '../models/mail';
-import { selectIsOffline } from './connection';
 import type { RootState } from './rootReducer';
 import { createMailboxSlice } from './snapshotSlice';
 import { createMailboxThunk } from './thunks';
@@ -29,17 +28,6 @@ export function selectFolderMessages(
 ): readonly MailMessage[] {
   const { byFolderId } = selectMail(state, accountId).messages;
   return byFolderId.get(folderId) ?? NO_MESSAGES;
-}
-
-/** False while pending actions are merely on their way to the backend. */
-export function selectIsQueueBlocked(
-  state: RootState,
-  accountId: string,
-): boolean {
-  const { actionFailure, syncFailure } = selectMail(state, accountId);
-  return (
-    selectIsOffline(state) || actionFailure !== null || syncFailure !== null
-  );
 }
 
 export const refreshMailbox = createMailboxThunk(({ sync }) => sync.refresh());
