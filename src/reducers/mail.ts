@@ -1,6 +1,7 @@
 import type { MessageMove } from '../core/sync/mailActions';
 import { INITIAL_MAIL_STATE } from '../core/sync/mailSync';
-import type { MailMessage, MailState } from '../models/mail';
+import type { MailMessage, MailState, SyncFailure } from '../models/mail';
+import { selectIsOffline } from './connection';
 import type { RootState } from './rootReducer';
 import { createMailboxSlice } from './snapshotSlice';
 import { createMailboxThunk } from './thunks';
@@ -28,6 +29,20 @@ export function selectFolderMessages(
 ): readonly MailMessage[] {
   const { byFolderId } = selectMail(state, accountId).messages;
   return byFolderId.get(folderId) ?? NO_MESSAGES;
+}
+
+/** Null while pending actions are merely on their way to the backend. */
+export function selectQueueFailure(
+  state: RootState,
+  accountId: string,
+): SyncFailure | null {
+  if (selectIsOffline(state)) {
+    return 'offline';
+  }
+  const { actionFailure, syncFailure } = selectMail(state, accountId);
+  const failure = syncFailure ?? actionFailure;
+  // Other calls succeed, so a request without a response is not "offline".
+  return failure === 'offline' ? 'server' : failure;
 }
 
 export const refreshMailbox = createMailboxThunk(({ sync }) => sync.refresh());

@@ -5,7 +5,7 @@ import type { Account } from '../models/account';
 import { isAnswer } from '../models/pendingAction';
 import { selectAccounts, selectActiveAccount } from './accounts';
 import { selectIsOffline, selectSession } from './connection';
-import { selectIsQueueBlocked, selectMail } from './mail';
+import { selectQueueFailure, selectMail } from './mail';
 import { selectDraftCount, selectUnsentCount } from './outbox';
 import type { RootState } from './rootReducer';
 
@@ -33,7 +33,7 @@ export function selectMailboxCounts(
     state,
     accountId,
   );
-  const blockedActionCount = selectIsQueueBlocked(state, accountId)
+  const blockedActionCount = selectQueueFailure(state, accountId)
     ? pendingActions.length
     : 0;
   return {
