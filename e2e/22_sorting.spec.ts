@@ -13,16 +13,16 @@ test('swipes mark, move and trash a row, and Undo brings it back', async ({
   await app.start();
   await mail.openFolder('Inbox');
 
-  await mail.swipeRow('Ladung', 'right');
-  await mail.getButton('Mark as read').click();
+  await mail.swipeRow(mail.getRow('Ladung'), 'right');
   await expect(mail.getRow('Ladung')).toHaveAccessibleName(/^Landgericht/);
+  await expect(mail.getRow('Ladung')).toBeEnabled();
 
-  await mail.swipeRow('Ladung', 'left');
+  await mail.swipeRow(mail.getRow('Ladung'), 'left');
   await mail.getButton('Move to Trash').click();
   await expect(mail.getRow('Ladung')).toBeHidden();
   await mail.getButton('Undo').click();
 
-  await mail.swipeRow('Ladung', 'left');
+  await mail.swipeRow(mail.getRow('Ladung'), 'left');
   await mail.getButton('Move').click();
   await mail.getFolder('Archiv').click();
   await expect

@@ -9,7 +9,7 @@ type Name = string | RegExp;
 const SWIPE_DISTANCE = 170;
 
 /** Steps through the mail panes that work in the stacked and the split layout. */
-class MailScreens {
+export class MailScreens {
   constructor(
     private readonly page: Page,
     private readonly app: AppDriver,
@@ -54,9 +54,8 @@ class MailScreens {
     await this.getButton(/^Confirm as of/).click();
   }
 
-  async swipeRow(subject: string, direction: 'left' | 'right'): Promise<void> {
+  async swipeRow(row: Locator, direction: 'left' | 'right'): Promise<void> {
     const { mouse } = this.page;
-    const row = this.getRow(subject);
     await row.hover();
     const center = await this.getCenter(row);
     const distance = direction === 'left' ? -SWIPE_DISTANCE : SWIPE_DISTANCE;

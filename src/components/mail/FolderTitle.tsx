@@ -46,7 +46,12 @@ export function FolderTitle({
         color={folder.type === 'custom' ? 'muted' : 'ink'}
       />
       <View className="flex-1">
-        <Text size="base" weight={isBold ? 'bold' : 'medium'} numberOfLines={2}>
+        <Text
+          size="base"
+          weight={isBold ? 'bold' : 'medium'}
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >
           {getFolderName(folder, t)}
         </Text>
         {subtitle ? (

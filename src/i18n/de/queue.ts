@@ -84,7 +84,7 @@ export const queue: typeof english = {
     corruptTitle: 'Eine wartende Aktion ist verloren gegangen',
     corruptText:
       'Sie ließ sich nicht von diesem Gerät lesen. Prüfen Sie Ihre offenen Empfangsbekenntnisse und Ihre letzten Änderungen.',
-    openMessage: 'Nachricht öffnen',
+    openMessage: 'Öffnen',
     dismiss: 'Ausblenden',
     dismissAll: 'Alle ausblenden',
   },

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { flushUpdates, renderUnlockedApp } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 import type { Fakes } from '../../support/testContext';
 
 type Name = string | RegExp;
@@ -15,10 +16,6 @@ export function queryButton(name: Name) {
 
 export function getHeading(name: Name) {
   return screen.getByRole('heading', { name });
-}
-
-export async function pressButton(name: Name) {
-  await flushUpdates(() => fireEvent.press(getButton(name)));
 }
 
 export async function pressOption(role: 'radio' | 'checkbox', name: Name) {

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { flushUpdates } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 import { createFakes } from '../../support/testContext';
 import {
   getButton,
   getHeading,
-  pressButton,
   renderInbox,
   renderMessage,
   setConnected,

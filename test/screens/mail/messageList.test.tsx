@@ -2,11 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as messageRow from '../../../src/containers/Messages/list/MessageRow';
 import { flushUpdates, renderUnlockedApp } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 import { createFakes } from '../../support/testContext';
 import {
   getButton,
   getHeading,
-  pressButton,
   queryButton,
   renderInbox,
   setConnected,

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { flushUpdates } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 import { createFakes } from '../../support/testContext';
 import {
   enterText,
   getButton,
   getHeading,
-  pressButton,
   pressOption,
   renderMessage,
   setConnected,

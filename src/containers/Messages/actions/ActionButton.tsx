@@ -37,7 +37,7 @@ export function ActionButton({
       disabled={isDisabled}
       onPress={() => onPress()}
       className={clsx(
-        'min-h-12 flex-1 items-center justify-center gap-0.5 active:opacity-50',
+        'min-h-12 min-w-16 shrink grow items-center justify-center gap-0.5 px-0.5 active:opacity-50',
         tone && TONES[tone].background,
         isDisabled && 'opacity-30',
       )}

@@ -27,6 +27,7 @@ import { SenderSection } from './SenderSection';
 import { useMessageContent } from './useMessageContent';
 
 const NO_ATTACHMENTS: Attachment[] = [];
+const LONG_SUBJECT_LENGTH = 80;
 const SCROLL_SAVE_DELAY_MS = 100;
 
 // Past these sizes the receipt panel goes to the top, where it cannot be missed.
@@ -108,7 +109,7 @@ export function MessageBody({ message }: { message: MailMessage }): ReactNode {
           <Text
             selectable
             role="heading"
-            size="xl"
+            size={message.subject.length > LONG_SUBJECT_LENGTH ? 'base' : 'xl'}
             weight="bold"
             className="px-1"
           >

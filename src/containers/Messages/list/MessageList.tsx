@@ -61,7 +61,7 @@ export function MessageList({ list, checkedIds }: MessageListProps): ReactNode {
       }
       isOpen={!isSinglePane && !checkedIds && item.id === openMessageId}
       isChecked={checkedIds?.has(item.id)}
-      isSwiped={item.id === swipedId}
+      isSwiped={!checkedIds && item.id === swipedId}
       getActions={getActions}
       onSwipedChange={handleSwipedChange}
     />

@@ -31,10 +31,11 @@ export const MessageListItem = memo(function MessageListItem({
       {isFirstOfDay && <DayHeading day={day} today={today} />}
       <CardSegment isFirst={isFirstOfDay} isLast={isLastOfDay}>
         <SwipeableRow
+          messageId={row.message.id}
           actions={actions}
           isEnabled={row.isChecked === undefined}
           isSwiped={row.isSwiped}
-          onSwipedChange={isSwiped => onSwipedChange(row.message.id, isSwiped)}
+          onSwipedChange={onSwipedChange}
         >
           <MessageRow {...row} actions={Object.values(actions)} />
         </SwipeableRow>

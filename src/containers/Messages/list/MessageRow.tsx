@@ -132,6 +132,8 @@ export function MessageRow({
             size="base"
             weight={read ? 'medium' : 'extrabold'}
             numberOfLines={1}
+            // The end tells "Landgericht München I" from "II".
+            ellipsizeMode="middle"
             className="flex-1"
           >
             {title}

@@ -10,16 +10,18 @@ import { ActionButton, type MessageAction } from '../actions/ActionButton';
 import type { GetMessageActions } from '../actions/useMessageActions';
 
 interface SwipeableRowProps {
+  messageId: string;
   actions: ReturnType<GetMessageActions>;
   isEnabled: boolean;
   /** True from the start of a drag until the row has closed again. */
   isSwiped: boolean;
-  onSwipedChange: (isSwiped: boolean) => void;
+  onSwipedChange: (messageId: string, isSwiped: boolean) => void;
   children: ReactNode;
 }
 
 /** Swiping right toggles the read state; swiping left reveals two buttons. */
 export function SwipeableRow({
+  messageId,
   actions,
   isEnabled,
   isSwiped,
@@ -28,11 +30,16 @@ export function SwipeableRow({
 }: SwipeableRowProps): ReactNode {
   const swipeableRef = useRef<SwipeableMethods>(null);
 
-  // Closes the row when another one is swiped, or when the list recycles it.
+  // Ends the swipe when another row is swiped, or this one is recycled or removed.
   useLayoutEffect(() => {
     const swipeable = swipeableRef.current;
-    return isSwiped ? () => swipeable?.close() : undefined;
-  }, [isSwiped]);
+    return () => {
+      if (isSwiped) {
+        swipeable?.close();
+        onSwipedChange(messageId, false);
+      }
+    };
+  }, [isSwiped, messageId, onSwipedChange]);
 
   const handleWillOpen = (direction: SwipeDirection): void => {
     if (direction === SwipeDirection.RIGHT) {
@@ -47,7 +54,7 @@ export function SwipeableRow({
         {...action}
         tone={tone}
         onPress={() => {
-          onSwipedChange(false);
+          onSwipedChange(messageId, false);
           action.onPress();
         }}
       />
@@ -59,9 +66,9 @@ export function SwipeableRow({
       enabled={isEnabled}
       overshootLeft={false}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => onSwipedChange(true)}
+      onSwipeableOpenStartDrag={() => onSwipedChange(messageId, true)}
       onSwipeableWillOpen={handleWillOpen}
-      onSwipeableClose={() => onSwipedChange(false)}
+      onSwipeableClose={() => onSwipedChange(messageId, false)}
       renderLeftActions={() => (
         <View className="w-24 flex-row">
           {renderButton(actions.toggleRead, 'info')}
