@@ -1,18 +1,13 @@
-import type { AddressInfo } from 'node:net';
-
 import { expect, test as baseTest } from '@playwright/test';
-import { preview } from 'vite';
 
-import { buildControlServer } from '../../dev/backend/controlServer';
 import { DevBackend } from '../../dev/backend/devBackend';
 import type { DevMailbox } from '../../dev/backend/devMailbox';
 import { loadTestKeys } from '../../dev/backend/testKeys';
 import type { LoginRole } from '../../dev/backend/testLogins';
-import { LOCAL_HOST } from '../../dev/controlProtocol';
 import { createTemporaryDatabase } from '../../dev/database/databases';
-import { createProxyConfig } from '../../dev/vite/proxyConfig';
 import { AppDriver } from './app';
 import { DeviceDriver } from './device';
+import { startPreviewServer } from './previewServer';
 import { getTestRun } from './testRun';
 
 interface Fixtures extends Record<LoginRole, DevMailbox> {
@@ -60,26 +55,9 @@ export const test = baseTest.extend<Fixtures, WorkerFixtures>({
   },
 
   baseURL: async ({ backend }, provide) => {
-    const controlServer = buildControlServer(() => backend);
-    const controlUrl = await controlServer.listen({
-      host: LOCAL_HOST,
-      port: 0,
-    });
-    const previewServer = await preview({
-      configFile: false,
-      appType: 'mpa',
-      logLevel: 'silent',
-      build: { outDir: getTestRun().buildDirectory },
-      preview: {
-        host: LOCAL_HOST,
-        port: 0,
-        proxy: createProxyConfig(backend.url, controlUrl),
-      },
-    });
-    const { port } = previewServer.httpServer.address() as AddressInfo;
-    await provide(`http://${LOCAL_HOST}:${port}`);
-    await previewServer.close();
-    await controlServer.close();
+    const server = await startPreviewServer(backend);
+    await provide(server.url);
+    await server.stop();
   },
 
   context: async ({ context }, provide) => {

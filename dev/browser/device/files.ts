@@ -1,8 +1,7 @@
 import * as idb from 'idb-keyval';
 
 import { StorageError } from '../../../src/device/errors';
-import type { FileEntry, Files } from '../../../src/device/files';
-import { clock } from './clock';
+import type { Files } from '../../../src/device/files';
 import { throwIfDiskFull } from './diskSpace';
 
 export const IMPORT_DIRECTORY = '/tmp';
@@ -14,8 +13,10 @@ const ROOT_DIRECTORIES = [
   CACHE_DIRECTORY,
 ];
 
-interface Inode extends Omit<FileEntry, 'name'> {
+interface Inode {
   path: string;
+  isDirectory: boolean;
+  sizeBytes: number;
 }
 
 // Key `path` holds an Inode, and key `[path, offset]` a Blob with the bytes of
@@ -78,7 +79,6 @@ export async function writeBlob(
     path,
     isDirectory: false,
     sizeBytes: offset + blob.size,
-    modifiedAt: clock.getWallTime(),
   };
   await runTransaction(store => {
     if (offset === 0) {
@@ -103,16 +103,15 @@ export const files: Files = {
       return;
     }
     await files.createDirectory(getParentPath(path));
-    const modifiedAt = clock.getWallTime();
-    const inode: Inode = { path, isDirectory: true, sizeBytes: 0, modifiedAt };
+    const inode: Inode = { path, isDirectory: true, sizeBytes: 0 };
     await idb.set(path, inode, fileStore);
   },
 
   async listDirectory(directory) {
     return (await listDescendants(directory))
       .filter(({ path }) => getParentPath(path) === directory)
-      .map(({ path, ...entry }) => ({
-        ...entry,
+      .map(({ path, sizeBytes }) => ({
+        sizeBytes,
         name: path.slice(directory.length + 1),
       }));
   },

@@ -10,6 +10,10 @@ interface OtherAppProps {
   controls: DeviceControls;
 }
 
+function scrollIntoView(element: HTMLElement | null): void {
+  element?.scrollIntoView({ block: 'nearest', behavior: 'smooth' });
+}
+
 /** Plays the app at the other end of "Open in…". */
 export function OtherApp({ controls }: OtherAppProps): ReactNode {
   const receivedFiles = useObservableValue(controls.otherAppFiles);
@@ -29,7 +33,13 @@ export function OtherApp({ controls }: OtherAppProps): ReactNode {
         </p>
       )}
       {receivedFiles.map((file, index) => (
-        <div key={index} className="row" role="group" aria-label={file.name}>
+        <div
+          key={index}
+          ref={scrollIntoView}
+          className="row"
+          role="group"
+          aria-label={file.name}
+        >
           <span>
             {file.name}
             <small>

@@ -35,6 +35,7 @@
 }
 
 .status-bar {
+  position: relative;
   display: flex;
   align-items: center;
   gap: 4px;
