@@ -1,11 +1,8 @@
-import type { FastifyInstance, InjectOptions } from 'fastify';
+import { omit } from 'es-toolkit';
+import type { FastifyInstance } from 'fastify';
 
-import { FakeClock } from '../fakes/device/fakeClock';
-import type {
-  ServerRequest,
-  ServerResponse,
-} from '../fakes/server/httpMessages';
-import { TestServer } from '../fakes/server/testServer';
+import type { ServerRequest } from '../fakes/server/httpMessages';
+import { InProcessBackend } from '../fakes/server/inProcessBackend';
 import { FAULT_TARGETS, type NetworkFault } from './historyEvents';
 
 export interface LinkOptions {
@@ -13,16 +10,15 @@ export interface LinkOptions {
   omitsIdempotencyKey?: boolean;
 }
 
-/** One device's connection to the real backend, without sockets. */
-export class FaultyLink extends TestServer {
-  readonly requestsInProgress = new Set<Promise<unknown>>();
+/** One device's connection to the backend. */
+export class FaultyLink extends InProcessBackend {
   private readonly faultRemovers: (() => void)[] = [];
 
   constructor(
-    private readonly app: FastifyInstance,
+    app: FastifyInstance,
     private readonly options: LinkOptions,
   ) {
-    super('http://backend.test', new FakeClock(Date.now()));
+    super(app);
   }
 
   addFault({ type, target, times }: NetworkFault) {
@@ -42,27 +38,13 @@ export class FaultyLink extends TestServer {
     this.faultRemovers.splice(0).forEach(removeFault => removeFault());
   }
 
-  protected async processRequest(
-    request: ServerRequest,
-  ): Promise<ServerResponse> {
-    const headers = { ...request.headers };
-    if (this.options.omitsIdempotencyKey) {
-      delete headers['idempotency-key'];
-    }
-    const injection = this.app
-      .inject({
-        method: request.method as InjectOptions['method'],
-        url: request.url,
-        headers,
-        body: request.body && Buffer.from(request.body),
-      })
-      .finally(() => this.requestsInProgress.delete(injection));
-    this.requestsInProgress.add(injection);
-    const response = await injection;
-    return {
-      status: response.statusCode,
-      headers: response.headers as Record<string, string>,
-      body: response.rawPayload,
-    };
+  protected override processRequest(request: ServerRequest) {
+    const omittedHeaders = this.options.omitsIdempotencyKey
+      ? ['idempotency-key']
+      : [];
+    return super.processRequest({
+      ...request,
+      headers: omit(request.headers, omittedHeaders),
+    });
   }
 }
