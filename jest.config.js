@@ -1,8 +1,7 @@
-/** Jest runs CommonJS, so it must compile these. All but two belong to pdfkit. */
+/** Jest runs CommonJS, so it must compile uuid and pdfkit's dependencies. */
 const ES_MODULE_PACKAGES = [
   '@noble',
   'brotli',
-  'cologne-phonetic',
   'dfa',
   'fontkit',
   'linebreak',
@@ -32,16 +31,7 @@ function ignoreAllPackagesExcept(packagePrefixes) {
   return [`/node_modules/(?!${packagePrefixes.join('|')})`];
 }
 
-const sharedConfig = {
-  // Its `exports` has only an `import` condition, which Jest does not use.
-  moduleNameMapper: {
-    '^cologne-phonetic$':
-      '<rootDir>/node_modules/cologne-phonetic/build/src/index.js',
-  },
-};
-
 const nodeConfig = {
-  ...sharedConfig,
   testEnvironment: 'node',
   transform: {
     '\\.(js|ts|tsx)$': [
@@ -76,7 +66,6 @@ module.exports = {
       ],
     },
     {
-      ...sharedConfig,
       displayName: 'app',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/test/{screens,native}/**/*.test.{ts,tsx}'],

@@ -8,10 +8,7 @@ export interface PlainFile {
 
 export interface FileEntry {
   name: string;
-  isDirectory: boolean;
   sizeBytes: number;
-  /** Milliseconds since the epoch. */
-  modifiedAt: number;
 }
 
 /** Entries of `directory` that a picker or the system leaves unencrypted. */

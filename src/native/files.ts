@@ -22,13 +22,11 @@ async function createDirectory(path: string): Promise<void> {
 
 async function listDirectory(path: string): Promise<FileEntry[]> {
   const stats = (await fs.isDir(path)) ? await fs.lstat(path) : [];
-  // Despite its types, lstat gives numbers as strings, and null for an entry
+  // Despite its types, lstat gives the size as a string, and null for an entry
   // that is removed during the call.
-  return compact(stats).map(({ filename, type, size, lastModified }) => ({
+  return compact(stats).map(({ filename, size }) => ({
     name: filename,
-    isDirectory: type === 'directory',
     sizeBytes: Number(size),
-    modifiedAt: Number(lastModified),
   }));
 }
 

@@ -52,15 +52,15 @@ test('creating an existing directory succeeds', async () => {
   await expect(files.createDirectory('/a')).resolves.toBeUndefined();
 });
 
-test('a listing has numbers, and omits an entry that vanished', async () => {
+test('a listing has numeric sizes, and omits an entry that vanished', async () => {
   fs.isDir.mockResolvedValue(true);
   fs.lstat.mockResolvedValue([
-    createStat({ filename: 'a', type: 'file', size: '7', lastModified: '9' }),
+    createStat({ filename: 'a', size: '7' }),
     null as never,
   ]);
 
   expect(await files.listDirectory('/a')).toEqual([
-    { name: 'a', isDirectory: false, sizeBytes: 7, modifiedAt: 9 },
+    { name: 'a', sizeBytes: 7 },
   ]);
 });
 

@@ -31,11 +31,11 @@ export class FakeDevice {
   readonly network = new FakeNetwork();
   readonly pdfView = new FakeView<PdfViewProps>();
   readonly reportedCrashes: unknown[] = [];
+  readonly files = new MemoryFiles(this.disk);
+  readonly pickers = new FakePickers(this.files);
+  readonly shareTarget = new FakeShareTarget(this.files);
+  readonly sharing = new FakeSharing(this.files);
   readonly clock: FakeClock;
-  readonly files: MemoryFiles;
-  readonly pickers: FakePickers;
-  readonly shareTarget: FakeShareTarget;
-  readonly sharing: FakeSharing;
   languageTags = ['en-GB'];
   timeZone = 'Europe/Berlin';
   process = new FakeProcess();
@@ -43,10 +43,6 @@ export class FakeDevice {
 
   constructor(private readonly server: TestServer) {
     this.clock = server.clock;
-    this.files = new MemoryFiles(this.disk, this.clock);
-    this.pickers = new FakePickers(this.files);
-    this.shareTarget = new FakeShareTarget(this.files);
-    this.sharing = new FakeSharing(this.files);
     this.services = this.createServices();
   }
 

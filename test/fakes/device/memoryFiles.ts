@@ -4,18 +4,11 @@ import { basename, dirname } from 'node:path/posix';
 import { StorageError } from '../../../src/device/errors';
 import type { FileEntry, Files, PlainFile } from '../../../src/device/files';
 import { type FileFixture, getFixtureBytes } from '../fileFixture';
-import type { FakeClock } from './fakeClock';
 import type { FakeDisk } from './fakeDisk';
 import { viewAsBytes } from './nodeCryptography';
 
 const MAX_NAME_BYTES = 255;
 const SYSTEM_COPY_DIRECTORY = '/tmp';
-
-interface Inode {
-  /** Null for a directory. */
-  bytes: Uint8Array | null;
-  modifiedAt: number;
-}
 
 function createIoError(reason: string, path: string): StorageError {
   return new StorageError('io', { cause: new Error(`${reason}: ${path}`) });
@@ -27,12 +20,10 @@ export class MemoryFiles implements Files {
   readonly systemCopyLocations = [
     { directory: SYSTEM_COPY_DIRECTORY, namePattern: /^import-/ },
   ];
-  private readonly inodes = new Map<string, Inode>();
+  /** A file's bytes, or null for a directory, by path. */
+  private readonly inodes = new Map<string, Uint8Array | null>();
 
-  constructor(
-    private readonly disk: FakeDisk,
-    private readonly clock: FakeClock,
-  ) {
+  constructor(private readonly disk: FakeDisk) {
     this.addDirectory(this.persistentDirectory);
     this.addDirectory(this.cacheDirectory);
   }
@@ -40,7 +31,7 @@ export class MemoryFiles implements Files {
   /** The bytes of every file below `directory`, by path. */
   getContents(directory = ''): Map<string, Uint8Array> {
     const contents = new Map<string, Uint8Array>();
-    for (const [path, { bytes }] of this.inodes) {
+    for (const [path, bytes] of this.inodes) {
       if (bytes && path.startsWith(`${directory}/`)) {
         contents.set(path, bytes);
       }
@@ -71,16 +62,14 @@ export class MemoryFiles implements Files {
   async listDirectory(path: string): Promise<FileEntry[]> {
     return [...this.inodes]
       .filter(([entryPath]) => dirname(entryPath) === path)
-      .map(([entryPath, { bytes, modifiedAt }]) => ({
+      .map(([entryPath, bytes]) => ({
         name: basename(entryPath),
-        isDirectory: bytes === null,
         sizeBytes: bytes?.length ?? 0,
-        modifiedAt,
       }));
   }
 
   async getSize(path: string): Promise<number | null> {
-    return this.inodes.get(path)?.bytes?.length ?? null;
+    return this.inodes.get(path)?.length ?? null;
   }
 
   async readFile(path: string): Promise<Uint8Array> {
@@ -102,7 +91,7 @@ export class MemoryFiles implements Files {
   }
 
   async appendFile(path: string, bytes: Uint8Array): Promise<void> {
-    const existingBytes = this.inodes.get(path)?.bytes ?? new Uint8Array();
+    const existingBytes = this.inodes.get(path) ?? new Uint8Array();
     this.disk.runWrite(() =>
       this.setInode(path, viewAsBytes(Buffer.concat([existingBytes, bytes]))),
     );
@@ -124,7 +113,7 @@ export class MemoryFiles implements Files {
   }
 
   private getBytes(path: string): Uint8Array {
-    const bytes = this.inodes.get(path)?.bytes;
+    const bytes = this.inodes.get(path);
     if (!bytes) {
       throw createIoError('No such file', path);
     }
@@ -140,12 +129,12 @@ export class MemoryFiles implements Files {
 
   private setInode(path: string, bytes: Uint8Array | null): void {
     const parentPath = dirname(path);
-    if (parentPath !== '/' && this.inodes.get(parentPath)?.bytes !== null) {
+    if (parentPath !== '/' && this.inodes.get(parentPath) !== null) {
       throw createIoError('No such directory', parentPath);
     }
     if (Buffer.byteLength(basename(path)) > MAX_NAME_BYTES) {
       throw createIoError('File name too long', path);
     }
-    this.inodes.set(path, { bytes, modifiedAt: this.clock.getWallTime() });
+    this.inodes.set(path, bytes);
   }
 }
