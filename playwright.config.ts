@@ -19,6 +19,8 @@ export default defineConfig({
   use: {
     launchOptions: { executablePath: findChromium() },
     actionTimeout: 15_000,
+    // Or the preview server would compress the whole bundle for every test.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
     screenshot: 'only-on-failure',

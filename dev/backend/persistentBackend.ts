@@ -100,7 +100,7 @@ function explainStartError(error: unknown): never {
 export async function startPersistentBackend(
   port: number,
 ): Promise<DevBackend> {
-  if (!existsSync(DATA_DIRECTORY) && process.env.DATABASE_URL === undefined) {
+  if (!existsSync(DATA_DIRECTORY) && !process.env.DATABASE_URL) {
     return recreatePersistentBackend(port);
   }
   const databaseUrl = await prepareDatabase();

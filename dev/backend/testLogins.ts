@@ -1,7 +1,7 @@
 import type { TestLogin } from '../controlProtocol';
 import { generateCourts } from '../directory/generateCourts';
 
-export function getCourtSafeId(courtName: string): string {
+function getCourtSafeId(courtName: string): string {
   const court = generateCourts().find(({ name }) => name === courtName);
   if (!court) {
     throw new Error(`The sample directory has no court with name=${courtName}`);

@@ -1,8 +1,6 @@
 import { TextInput } from 'react-native';
 
-// React Native APIs that react-native-web lacks.
-
-// BottomSheetTextInput calls this on blur.
+// BottomSheetTextInput calls this on blur, and react-native-web lacks it.
 Object.assign(TextInput.State, {
   currentlyFocusedInput: () => document.activeElement,
 });

@@ -9,8 +9,6 @@ export interface SystemSettings {
   biometricsKind: BiometricsKind | null;
   /** Increases whenever a face or finger is enrolled. */
   biometricsEnrolment: number;
-  /** True like Android, false like iOS. */
-  hasOpenWithChooser: boolean;
   isDiskFull: boolean;
   /** Null follows the browser. */
   languageTag: string | null;
@@ -22,7 +20,6 @@ const DEFAULT_SETTINGS: SystemSettings = {
   isCameraAllowed: true,
   biometricsKind: 'face',
   biometricsEnrolment: 1,
-  hasOpenWithChooser: true,
   isDiskFull: false,
   languageTag: null,
   wallClockOffsetMs: 0,

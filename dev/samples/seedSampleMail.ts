@@ -27,7 +27,7 @@ const SAMPLE_CASES = [
   BUILDING_PERMIT_CASE,
 ];
 
-/** An hour late during daylight saving time, which a sample can afford. */
+/** Ignores daylight saving time: summer mail is one hour later than `time`. */
 function getPlannedTime({ workday, time }: ScheduledMessage): number {
   return Date.parse(`${getWorkday(workday)}T${time}:27+01:00`);
 }

@@ -6,7 +6,6 @@ import type { DeviceControls } from '../../dev/browser/device/deviceControls';
 import type { SystemSettings } from '../../dev/browser/systemSettings';
 import { SYSTEM_SETTINGS_KEY } from '../../dev/controlProtocol';
 import type { SampleFile } from '../../dev/samples/sampleFile';
-import type { LifecycleState } from '../../src/device/appLifecycle';
 
 /** Operates the simulated phone around the app. */
 export class DeviceDriver {
@@ -80,24 +79,10 @@ export class DeviceDriver {
     );
   }
 
-  setLifecycleState(lifecycleState: LifecycleState): Promise<void> {
-    return this.page.evaluate(
-      state => window.deviceControls.setLifecycleState(state),
-      lifecycleState,
-    );
-  }
-
   advanceClock(durationMs: number): Promise<void> {
     return this.page.evaluate(
       duration => window.deviceControls.advanceClock(duration),
       durationMs,
-    );
-  }
-
-  shiftWallClock(offsetMs: number): Promise<void> {
-    return this.page.evaluate(
-      offset => window.deviceControls.shiftWallClock(offset),
-      offsetMs,
     );
   }
 

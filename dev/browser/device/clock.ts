@@ -36,16 +36,11 @@ export const clock: Clock = {
   },
 };
 
-/** As if the user set the device's clock: monotonic time is unaffected. */
-export function shiftWallClock(offsetMs: number): void {
-  updateSystemSettings({
-    wallClockOffsetMs: systemSettings.get().wallClockOffsetMs + offsetMs,
-  });
-}
-
 /** As if `durationMs` had elapsed: timers that became due fire. */
 export function advanceClock(durationMs: number): void {
-  shiftWallClock(durationMs);
+  updateSystemSettings({
+    wallClockOffsetMs: systemSettings.get().wallClockOffsetMs + durationMs,
+  });
   monotonicOffsetMs += durationMs;
   timers.forEach(scheduleTimer);
 }

@@ -2,8 +2,8 @@ import { delay } from 'es-toolkit';
 
 import { MINUTE_MS } from '../../../src/constants/time';
 import { systemSettings, updateSystemSettings } from '../systemSettings';
-import { lifecycleState, runInLifecycleState } from './appLifecycle';
-import { advanceClock, shiftWallClock } from './clock';
+import { runInLifecycleState } from './appLifecycle';
+import { advanceClock } from './clock';
 import { codeInView } from './codeInView';
 import { files, listDescendants } from './files';
 import { shareFilesWithApp } from './shareTarget';
@@ -41,9 +41,7 @@ export const deviceControls = {
   listRows,
   otherAppFiles,
   readFile: (path: string) => files.readFile(path),
-  setLifecycleState: lifecycleState.set,
   shareFilesWithApp,
-  shiftWallClock,
   showCodeToCamera: codeInView.set,
   spendMinutesInBackground,
   updateSystemSettings,

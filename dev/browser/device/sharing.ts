@@ -3,7 +3,6 @@ import type { Sharing } from '../../../src/device/sharing';
 import { downloadFile } from '../downloadFile';
 import { createObservableValue } from '../observableValue';
 import { showSystemDialog } from '../system/systemDialog';
-import { systemSettings } from '../systemSettings';
 import { files, readBlob } from './files';
 
 /** The files that the simulated other app has received, oldest first. */
@@ -43,11 +42,6 @@ async function showAppChooser(
   }
 }
 
-async function viewFile(file: PlainFile): Promise<'opened'> {
-  await showAppChooser('Open with', [file]);
-  return 'opened';
-}
-
 export const sharing: Sharing = {
   shareFiles: plainFiles => showAppChooser('Share sheet', plainFiles),
 
@@ -56,7 +50,8 @@ export const sharing: Sharing = {
     return 'saved';
   },
 
-  get viewFile() {
-    return systemSettings.get().hasOpenWithChooser ? viewFile : null;
+  async viewFile(file) {
+    await showAppChooser('Open with', [file]);
+    return 'opened';
   },
 };

@@ -50,6 +50,12 @@ export function DeviceSettings({
           updateSystemSettings({ biometricsKind: isOn ? 'face' : null })
         }
       />
+      <SwitchRow
+        icon="database-alert-outline"
+        label="Storage full"
+        isOn={settings.isDiskFull}
+        onChange={isDiskFull => updateSystemSettings({ isDiskFull })}
+      />
     </>
   );
 }
