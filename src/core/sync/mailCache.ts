@@ -1,5 +1,5 @@
 import type { Folder, MessageSummary } from '@siegelpost/contract';
-import { chunk, isEqual, partition } from 'es-toolkit';
+import { chunk, isEqual, orderBy, partition } from 'es-toolkit';
 
 import type { MessageIndex } from '../../models/mail';
 import type { Vault, VaultRecords } from '../vault/vault';
@@ -90,7 +90,7 @@ export class MailCache {
     this.checkpoint = checkpoint;
     this.manifest = manifest;
     const [initialBuckets, laterBuckets] = partition(
-      manifest,
+      orderBy(manifest, ['newestSentAt'], ['desc']),
       (bucket, index) =>
         index < INITIAL_BUCKET_COUNT ||
         bucket.hasOpenReceipt ||
@@ -125,7 +125,7 @@ export class MailCache {
     contents.forEach((rows, bucketId) => {
       records[getBucketKey(bucketId)] = rows.length > 0 ? rows : null;
     });
-    if (!isEqual(manifest, this.manifest)) {
+    if (manifest !== this.manifest) {
       records[MANIFEST_KEY] = manifest;
     }
     await this.vault.write(records);

@@ -1,4 +1,5 @@
 import type { MessageSummary } from '@siegelpost/contract';
+import { isEqual, partition, sortBy } from 'es-toolkit';
 
 import { isOpenReceipt, type MessageChanges } from './messageIndex';
 
@@ -29,25 +30,20 @@ function describeBucket(
   };
 }
 
-/** The manifest after `contents` are written, newest bucket first. */
+/** Returns `manifest` itself if writing `contents` changes no entry. */
 export function updateManifest(
   manifest: readonly BucketInfo[],
   contents: BucketContents,
-): BucketInfo[] {
-  const infoById = new Map(manifest.map(info => [info.id, info]));
-  for (const [id, rows] of contents) {
-    if (rows.length > 0) {
-      infoById.set(id, describeBucket(id, rows));
-    } else {
-      infoById.delete(id);
-    }
-  }
-  return [...infoById.values()].sort((a, b) => {
-    if (a.newestSentAt === b.newestSentAt) {
-      return a.id - b.id;
-    }
-    return a.newestSentAt > b.newestSentAt ? -1 : 1;
-  });
+): readonly BucketInfo[] {
+  const [oldInfos, otherInfos] = partition(manifest, ({ id }) =>
+    contents.has(id),
+  );
+  const newInfos = [...contents]
+    .filter(([, rows]) => rows.length > 0)
+    .map(([id, rows]) => describeBucket(id, rows));
+  return isEqual(sortBy(oldInfos, ['id']), sortBy(newInfos, ['id']))
+    ? manifest
+    : [...otherInfos, ...newInfos];
 }
 
 /** Tracks which stored bucket holds which message. */

@@ -28,6 +28,9 @@ export function isOpenReceipt(message: MailMessage): boolean {
 }
 
 function compareOldestFirst(a: MailMessage, b: MailMessage): number {
+  if (a.id === b.id) {
+    return 0;
+  }
   const isOlder = a.sentAt === b.sentAt ? a.id < b.id : a.sentAt < b.sentAt;
   return isOlder ? -1 : 1;
 }
@@ -36,26 +39,48 @@ export function compareNewestFirst(a: MailMessage, b: MailMessage): number {
   return compareOldestFirst(b, a);
 }
 
+/** Binary search for the index that `row` has, or would have, in `rows`. */
+function findSortedIndex(
+  rows: readonly MailMessage[],
+  row: MailMessage,
+  compare: Comparator,
+): number {
+  let low = 0;
+  let high = rows.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (compare(rows[middle] as MailMessage, row) < 0) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
+interface Replacement {
+  oldRows: readonly MailMessage[];
+  newRows: readonly MailMessage[];
+}
+
+/** Returns `list` itself if no replaced row is a member. */
 function replaceRows(
   list: readonly MailMessage[],
-  changes: MessageChanges,
-  newRows: MailMessage[],
+  { oldRows, newRows }: Replacement,
+  isMember: (row: MailMessage) => boolean,
   compare: Comparator,
-): MailMessage[] {
-  const insertions = newRows.sort(compare).values();
-  let insertion = insertions.next();
-  const merged: MailMessage[] = [];
-  for (const row of list) {
-    if (changes.has(row.id)) {
-      continue;
-    }
-    while (!insertion.done && compare(insertion.value, row) < 0) {
-      merged.push(insertion.value);
-      insertion = insertions.next();
-    }
-    merged.push(row);
+): readonly MailMessage[] {
+  if (!oldRows.some(isMember) && !newRows.some(isMember)) {
+    return list;
   }
-  return insertion.done ? merged : [...merged, insertion.value, ...insertions];
+  const rows = list.slice();
+  for (const row of oldRows.filter(isMember)) {
+    rows.splice(findSortedIndex(rows, row, compare), 1);
+  }
+  for (const row of newRows.filter(isMember)) {
+    rows.splice(findSortedIndex(rows, row, compare), 0, row);
+  }
+  return rows;
 }
 
 /** Rebuilds only the lists that `changes` touch. */
@@ -68,31 +93,29 @@ export function updateMessageIndex(
   }
   const oldRows = [...changes.keys()].flatMap(id => index.byId.get(id) ?? []);
   const newRows = [...changes.values()].filter(row => row !== null);
-  const touchedRows = [...oldRows, ...newRows];
+  const replacement = { oldRows, newRows };
 
   const byId = new Map(index.byId);
   oldRows.forEach(row => byId.delete(row.id));
   newRows.forEach(row => byId.set(row.id, row));
 
   const byFolderId = new Map(index.byFolderId);
-  for (const folderId of new Set(touchedRows.map(row => row.folderId))) {
-    const folderRows = newRows.filter(row => row.folderId === folderId);
+  const folderIds = new Set([...oldRows, ...newRows].map(row => row.folderId));
+  for (const folderId of folderIds) {
+    const isInFolder = (row: MailMessage): boolean => row.folderId === folderId;
     const list = byFolderId.get(folderId) ?? [];
     byFolderId.set(
       folderId,
-      replaceRows(list, changes, folderRows, compareNewestFirst),
+      replaceRows(list, replacement, isInFolder, compareNewestFirst),
     );
   }
 
-  const openReceipts = touchedRows.some(isOpenReceipt)
-    ? replaceRows(
-        index.openReceipts,
-        changes,
-        newRows.filter(isOpenReceipt),
-        compareOldestFirst,
-      )
-    : index.openReceipts;
-
+  const openReceipts = replaceRows(
+    index.openReceipts,
+    replacement,
+    isOpenReceipt,
+    compareOldestFirst,
+  );
   return { byId, byFolderId, openReceipts };
 }
 
