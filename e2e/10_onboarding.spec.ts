@@ -62,6 +62,15 @@ test('Acceptance check 2: a denied camera shows an explanation with a link to th
   ).toBeVisible();
 });
 
+test('setting up and syncing call no other host', async ({ page, app }) => {
+  const origins = new Set<string>();
+  page.on('request', request => origins.add(new URL(request.url()).origin));
+
+  await app.start();
+
+  expect([...origins]).toEqual([new URL(page.url()).origin]);
+});
+
 test.describe('on the scanner', () => {
   test.beforeEach(async ({ page, app }) => {
     await app.open();

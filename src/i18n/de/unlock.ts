@@ -32,7 +32,7 @@ export const unlock: typeof english = {
   reset: {
     offer: 'PIN vergessen? App zurücksetzen',
     title: 'Siegelpost zurücksetzen?',
-    text: 'Alle Postfächer werden mit Zertifikaten, gespeicherter Post und Entwürfen von diesem Gerät entfernt. Ihre Post bleibt auf dem Server. Um ein Postfach wieder hinzuzufügen, brauchen Sie einen neuen QR-Code und die Zertifikats-PIN.',
+    text: 'Alle Postfächer werden mit Zertifikaten, gespeicherter Post, Entwürfen und wartenden Antworten von diesem Gerät entfernt. Ihre Post bleibt auf dem Server. Um ein Postfach wieder hinzuzufügen, brauchen Sie einen neuen QR-Code und die Zertifikats-PIN.',
     confirm: 'Zurücksetzen und alles entfernen',
   },
 };

@@ -95,6 +95,16 @@ describe('switching', () => {
     expect(getActiveAccountId()).toBe(firmId);
   });
 
+  test('a draft stays in its own mailbox', async () => {
+    await storeDraft(store, lawyerId, 'Berufung');
+    await store.dispatch(switchAccount(firmId));
+
+    const state = (await restartAndUnlock(device)).getState();
+
+    expect(selectDraftCount(state, lawyerId)).toBe(1);
+    expect(selectDraftCount(state, firmId)).toBe(0);
+  });
+
   test('works on a full disk', async () => {
     device.disk.isFull = true;
 
