@@ -182,7 +182,7 @@ export class SyncLoop extends SnapshotPublisher<SyncStatus> {
     // Cleared first: a request during the fetch needs another fetch.
     this.needsChanges = false;
     if (cursor === null) {
-      await initializeCache(step);
+      await initializeCache(step, lastSyncAt);
     } else if (await fetchChanges(step, cursor, lastSyncAt)) {
       this.needsChanges = true;
       return;

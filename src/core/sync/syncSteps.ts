@@ -17,17 +17,17 @@ export interface StepContext {
 }
 
 /** The cursor comes first, so that the feed covers everything read after it. */
-export async function initializeCache({
-  api,
-  store,
-  signal,
-}: StepContext): Promise<void> {
+export async function initializeCache(
+  { api, store, signal }: StepContext,
+  lastSyncAt: string,
+): Promise<void> {
   const { cursor } = await api.getChanges(undefined, signal);
   const folders = await api.listFolders(signal);
   await store.resetCache({
     cursor,
     folders,
     pageCursors: getFirstPageCursors(folders),
+    lastSyncAt,
   });
 }
 

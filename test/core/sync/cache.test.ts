@@ -91,6 +91,16 @@ test('the time of the last sync survives a restart', async () => {
   expect(getMail(restarted).lastSyncAt).toBe('2026-03-10T09:00:30.000Z');
 });
 
+test('the time of the first sync survives a crash', async () => {
+  const { fakes } = createArchive(1);
+  await startMailbox(fakes);
+  await setConnected(fakes, false);
+
+  const restarted = await startMailbox(fakes);
+
+  expect(getMail(restarted).lastSyncAt).toBe('2026-03-10T09:00:00.000Z');
+});
+
 test('the first screen has the old open receipts and counts with pending actions', async () => {
   const { device, fakes, ids, lawyer } = createArchive(1_000);
   lawyer.updateMessage(ids[0]!, { ackState: 'pending' });
