@@ -1,7 +1,9 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useSyncExternalStore } from 'react';
 
 import { CrashBoundary } from '../components/CrashBoundary';
+import { SheetProvider } from '../components/sheets/SheetProvider';
 import { StartFailedScreen } from '../containers/Onboarding/StartFailedScreen';
+import { DeviceTimeZoneContext } from '../hooks/useFormats';
 import { useServices } from '../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { selectAppPhase, startApp } from '../reducers/accounts';
@@ -11,7 +13,6 @@ import { ThemeProvider } from '../styles/ThemeProvider';
 import { LockGate } from './LockGate';
 import { Navigation } from './Navigation';
 import { PrivacyCover } from './PrivacyCover';
-import { SheetProvider } from '../components/sheets/SheetProvider';
 
 function PhaseContent(): ReactNode {
   const phase = useAppSelector(selectAppPhase);
@@ -34,8 +35,12 @@ function PhaseContent(): ReactNode {
 
 export function Root(): ReactNode {
   const dispatch = useAppDispatch();
-  const { crashReporter } = useServices();
+  const { appLifecycle, crashReporter, locale } = useServices();
   const themePreference = useAppSelector(selectThemePreference);
+  const timeZone = useSyncExternalStore(
+    listener => appLifecycle.subscribe(listener),
+    () => locale.getTimeZone(),
+  );
 
   useEffect(() => {
     void dispatch(startApp());
@@ -47,7 +52,9 @@ export function Root(): ReactNode {
         onCrash={error => crashReporter.reportCrash(error)}
         onRecover={() => dispatch(listClosed())}
       >
-        <PhaseContent />
+        <DeviceTimeZoneContext value={timeZone}>
+          <PhaseContent />
+        </DeviceTimeZoneContext>
       </CrashBoundary>
     </ThemeProvider>
   );
