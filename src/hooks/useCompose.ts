@@ -43,6 +43,10 @@ export function useCompose(): ComposeActions {
     ): Promise<void> => {
       const message = selectMessage(store.getState(), accountId, messageId);
       const template = message && (await loadTemplate(message));
+      // A second tap, or the user has moved on while the content loaded.
+      if (!navigation.isFocused()) {
+        return;
+      }
       if (template) {
         openTemplate(template);
       } else {

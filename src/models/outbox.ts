@@ -76,7 +76,7 @@ export interface OutboxRecord {
   /** Becomes the message's id. Replaced only after the backend voided it. */
   id: string;
   /**
-   * `queued`: editable, and never refused by the backend.
+   * `queued`: editable; a draft, or an attempt that ended offline or early.
    * `sending`: the backend may have the message.
    * `failed`: editable, after an attempt that certainly delivered nothing.
    */
@@ -110,6 +110,8 @@ export interface OutboxState {
 
 /** How the backend's hashes compare with the files that this device attached. */
 export type FileCheck = 'match' | 'mismatch' | 'unchecked';
+
+export type FileSource = 'files' | 'photos';
 
 export interface RejectedFile {
   fileName: string;

@@ -9,6 +9,7 @@ import type {
   AttachResult,
   Draft,
   DraftTemplate,
+  FileSource,
   NameConflict,
   OutboxItem,
   OutboxState,
@@ -118,12 +119,7 @@ async function attachBatch(
 
 /** One command, so that the files reach the draft even if the app locks. */
 export const attachPickedFiles = createCoreThunk(
-  async (
-    core,
-    accountId: string,
-    draftId: string,
-    source: 'files' | 'photos',
-  ) => {
+  async (core, accountId: string, draftId: string, source: FileSource) => {
     const { plainCopies } = core;
     const batch = await (source === 'files'
       ? plainCopies.pickFiles()

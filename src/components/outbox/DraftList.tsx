@@ -12,9 +12,6 @@ import { EmptyState } from '../EmptyState';
 import { CorruptDraftNotice } from './CorruptDraftNotice';
 import { DraftRow } from './DraftRow';
 
-/** An edited draft moves to the top, where it must stay in view. */
-const KEEP_SCROLL_OFFSET = { disabled: true };
-
 /** The body of the Drafts folder. */
 export function DraftList(): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +34,8 @@ export function DraftList(): ReactNode {
     <FlashList
       data={drafts}
       keyExtractor={item => item.draftId}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      // An edited draft moves to the top, where it must stay in view.
+      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item, index }) => (
         <CardSegment
           isFirst={index === 0}

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -36,8 +37,10 @@ export function DraftRow({ item }: { item: OutboxItem }): ReactNode {
 
   const status = getOutboxStatus(item);
   const statusLabel = t(`compose.status.${status}`);
-  const errorText =
-    status === 'unsent' && item.error ? getSendErrorText(item.error) : null;
+  const errorTexts = compact([
+    status === 'unsent' && item.error && getSendErrorText(item.error),
+    isEditable(item) && item.saveFailure && t('compose.saveFailure.title'),
+  ]);
   const time = formatDateTime(item.updatedAt);
   const [firstRecipient] = item.draft.recipients;
   const count = item.attachments.length;
@@ -48,7 +51,7 @@ export function DraftRow({ item }: { item: OutboxItem }): ReactNode {
     subject,
     count > 0 && t('compose.files.count', { count, formattedCount }),
     time,
-    errorText,
+    ...errorTexts,
   ];
 
   const handleDiscard = async (): Promise<void> => {
@@ -67,7 +70,7 @@ export function DraftRow({ item }: { item: OutboxItem }): ReactNode {
     <View>
       <Pressable
         role="button"
-        aria-label={label.filter(Boolean).join(', ')}
+        aria-label={compact(label).join(', ')}
         onPress={() => openDraft(item.draftId)}
         className="flex-row gap-3 px-4 py-3 active:bg-inset"
       >
@@ -104,11 +107,11 @@ export function DraftRow({ item }: { item: OutboxItem }): ReactNode {
               className="ml-auto"
             />
           </View>
-          {errorText !== null && (
-            <Text size="xs" color="danger">
+          {errorTexts.map(errorText => (
+            <Text key={errorText} size="xs" color="danger">
               {errorText}
             </Text>
-          )}
+          ))}
         </View>
       </Pressable>
       {isEditable(item) && (

@@ -1,46 +1,29 @@
-import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { useActiveAccount } from '../../hooks/useActiveAccount';
-import { useErrorToast } from '../../hooks/useErrorToast';
-import { useAppDispatch } from '../../hooks/useStore';
-import type { OutboxItem } from '../../models/outbox';
-import { attachPickedFiles } from '../../reducers/outbox';
-import { useAttachResultSheets } from './useAttachResultSheets';
+import type { FileSource } from '../../models/outbox';
+
+interface AddFileButtonsProps {
+  isDisabled: boolean;
+  onPick: (source: FileSource) => void;
+}
 
 export function AddFileButtons({
-  item: { draftId, attachments },
-}: {
-  item: OutboxItem;
-}): ReactNode {
+  isDisabled,
+  onPick,
+}: AddFileButtonsProps): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const showError = useErrorToast();
-  const showAttachResult = useAttachResultSheets();
-  const accountId = useActiveAccount().id;
-
-  const handlePick = (source: 'files' | 'photos'): void => {
-    dispatch(attachPickedFiles(accountId, draftId, source))
-      .then(result => showAttachResult(draftId, result))
-      .catch(showError);
-  };
-
   return (
-    <View
-      className={clsx(
-        'flex-row flex-wrap gap-2',
-        attachments.length > 0 && 'pt-3',
-      )}
-    >
+    <View className="flex-row flex-wrap gap-2">
       <Button
         variant="secondary"
         size="small"
         icon="paperclip"
         label={t('compose.files.addFiles')}
-        onPress={() => handlePick('files')}
+        isDisabled={isDisabled}
+        onPress={() => onPick('files')}
         className="max-w-full grow"
       />
       <Button
@@ -48,7 +31,8 @@ export function AddFileButtons({
         size="small"
         icon="image-outline"
         label={t('compose.files.addPhotos')}
-        onPress={() => handlePick('photos')}
+        isDisabled={isDisabled}
+        onPress={() => onPick('photos')}
         className="max-w-full grow"
       />
     </View>

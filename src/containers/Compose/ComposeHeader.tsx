@@ -7,27 +7,40 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { isEditable, type OutboxItem } from '../../models/outbox';
 import { Text } from '../../styles/Text';
 
+/** Larger, the status would push the mailbox's name out of the header. */
+const MAX_STATUS_FONT_SCALE = 1.2;
+
+function getStatusKey(
+  item: OutboxItem,
+): 'notSaved' | 'status.unsent' | 'saved' | null {
+  if (!isEditable(item) || item.isPristine || item.pendingFileCount > 0) {
+    return null;
+  }
+  if (item.saveFailure) {
+    return 'notSaved';
+  }
+  return item.error ? 'status.unsent' : 'saved';
+}
+
 export function ComposeHeader({ item }: { item: OutboxItem }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const account = useActiveAccount();
-  const { origin, isPristine, pendingFileCount, saveFailure } = item;
-  const hasSaveStatus =
-    isEditable(item) && !isPristine && pendingFileCount === 0;
+  const statusKey = getStatusKey(item);
   return (
     <Header
-      title={t(`compose.titles.${origin?.type ?? 'new'}`)}
+      title={t(`compose.titles.${item.origin?.type ?? 'new'}`)}
       subtitle={t('compose.from', { name: account.displayName })}
       onClose={() => navigation.goBack()}
       actions={
-        hasSaveStatus && (
+        statusKey && (
           <Text
             size="xs"
-            color={saveFailure ? 'danger' : 'muted'}
-            maxFontSizeMultiplier={1.2}
+            color={statusKey === 'saved' ? 'muted' : 'danger'}
+            maxFontSizeMultiplier={MAX_STATUS_FONT_SCALE}
             className="pl-1 pr-2.5"
           >
-            {t(saveFailure ? 'compose.notSaved' : 'compose.saved')}
+            {t(`compose.${statusKey}`)}
           </Text>
         )
       }

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 
 import type { ScreenProps } from '../../models/navigation';
 import { DraftEditor } from './DraftEditor';
+import { useAutoClose } from './useAutoClose';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useOutboxItem } from './useOutboxItem';
-import { useSentRedirect } from './useSentRedirect';
 
 export function ComposeScreen({ route }: ScreenProps<'Compose'>): ReactNode {
   const { draftId } = route.params;
   const item = useOutboxItem(draftId);
   useLeaveGuard(item);
-  useSentRedirect(item);
+  useAutoClose(item);
 
   // A discarded item is gone a moment before its screen.
   return item && <DraftEditor key={draftId} item={item} />;

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { clsx } from 'clsx';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
 
 import { CardSegment } from '../../components/CardSegment';
@@ -16,6 +16,8 @@ import { DraftFilesHeading } from './DraftFilesHeading';
 import { DraftNotices } from './DraftNotices';
 import { SendBar } from './SendBar';
 import { useCourtFindings } from './useCourtFindings';
+import { useFilePicker } from './useFilePicker';
+import { useFormScroll } from './useFormScroll';
 import { useSendFlow } from './useSendFlow';
 
 const COLUMN_CLASSES = 'w-full max-w-form self-center px-4';
@@ -27,20 +29,44 @@ function getAttachmentKey({ id }: DraftAttachment): string {
 }
 
 export function DraftEditor({ item }: { item: OutboxItem }): ReactNode {
-  const listRef = useRef<FlashListRef<DraftAttachment>>(null);
+  const { listRef, formRef, bodyRef, scrollToTop, scrollToFocusedBody } =
+    useFormScroll();
+  const { isPicking, pickFiles } = useFilePicker(item.draftId);
   const courtFindings = useCourtFindings(item);
-  const { isSubmitted, requestSend, checkDelivery } = useSendFlow(item, () =>
-    listRef.current?.scrollToTop({ animated: true }),
+  const { isSubmitted, requestSend, checkDelivery } = useSendFlow(
+    item,
+    scrollToTop,
   );
   const { draftId, attachments } = item;
   const canEdit = isEditable(item);
+  const hasFiles = attachments.length > 0;
   const hasWarnings = canEdit && courtFindings !== null;
+
+  const renderFileRow = useCallback(
+    ({ item: attachment, index }: ListRenderItemInfo<DraftAttachment>) => (
+      <View className={COLUMN_CLASSES}>
+        <DraftFileRow
+          draftId={draftId}
+          attachment={attachment}
+          index={index}
+          isLast={index === attachments.length - 1 && !hasWarnings}
+          canEdit={canEdit}
+        />
+      </View>
+    ),
+    [attachments.length, canEdit, draftId, hasWarnings],
+  );
 
   return (
     <Screen
       header={<ComposeHeader item={item} />}
       footer={
-        <SendBar item={item} onSend={requestSend} onCheck={checkDelivery} />
+        <SendBar
+          item={item}
+          isPicking={isPicking}
+          onSend={requestSend}
+          onCheck={checkDelivery}
+        />
       }
     >
       <FlashList
@@ -50,23 +76,24 @@ export function DraftEditor({ item }: { item: OutboxItem }): ReactNode {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         ListHeaderComponent={
-          <View className={clsx(COLUMN_CLASSES, 'gap-3 pb-2 pt-4')}>
+          <View
+            ref={formRef}
+            collapsable={false}
+            className={clsx(COLUMN_CLASSES, 'gap-3 pb-2 pt-4')}
+          >
             <DraftNotices item={item} />
-            <DraftFields item={item} isSubmitted={isSubmitted} />
-            <DraftFilesHeading attachments={attachments} />
+            <DraftFields
+              item={item}
+              isSubmitted={isSubmitted}
+              bodyRef={bodyRef}
+              onBodyFocus={scrollToFocusedBody}
+            />
+            {(canEdit || hasFiles) && (
+              <DraftFilesHeading attachments={attachments} />
+            )}
           </View>
         }
-        renderItem={({ item: attachment, index }) => (
-          <View className={COLUMN_CLASSES}>
-            <DraftFileRow
-              draftId={draftId}
-              attachment={attachment}
-              index={index}
-              isLast={index === attachments.length - 1 && !hasWarnings}
-              canEdit={canEdit}
-            />
-          </View>
-        )}
+        renderItem={renderFileRow}
         ListFooterComponent={
           <View className={clsx(COLUMN_CLASSES, 'pb-4')}>
             {hasWarnings && (
@@ -74,7 +101,11 @@ export function DraftEditor({ item }: { item: OutboxItem }): ReactNode {
                 <CourtFileWarnings draftId={draftId} findings={courtFindings} />
               </CardSegment>
             )}
-            {canEdit && <AddFileButtons item={item} />}
+            {canEdit && (
+              <View className={clsx(hasFiles && 'pt-3')}>
+                <AddFileButtons isDisabled={isPicking} onPick={pickFiles} />
+              </View>
+            )}
           </View>
         }
       />

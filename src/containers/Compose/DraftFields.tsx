@@ -1,61 +1,61 @@
 import { clsx } from 'clsx';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, type RefObject, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { SwitchRow } from '../../components/SwitchRow';
+import type { DraftTextField } from '../../core/outbox/draftValidation';
 import { useActiveAccount } from '../../hooks/useActiveAccount';
 import { useAppDispatch } from '../../hooks/useStore';
-import { type Draft, isEditable, type OutboxItem } from '../../models/outbox';
+import { isEditable, type OutboxItem } from '../../models/outbox';
 import { updateDraft } from '../../reducers/outbox';
-import { DraftTextInput } from './DraftTextInput';
+import { type DraftFieldBinding, DraftTextInput } from './DraftTextInput';
 import { RecipientsField } from './RecipientsField';
 import { useFieldErrorTexts } from './useFieldErrorTexts';
 
 /** Above this font scale, each reference needs a row of its own. */
 const MAX_TWO_COLUMN_FONT_SCALE = 1.1;
 
-const SINGLE_LINE_PROPS = {
-  enterKeyHint: 'next',
-  submitBehavior: 'submit',
-} as const;
-
-const REFERENCE_PROPS = {
-  ...SINGLE_LINE_PROPS,
-  autoCapitalize: 'none',
-  autoCorrect: false,
-} as const;
-
 interface DraftFieldsProps {
   item: OutboxItem;
   isSubmitted: boolean;
+  bodyRef: RefObject<TextInput | null>;
+  onBodyFocus: () => void;
 }
 
 export function DraftFields({
   item,
   isSubmitted,
+  bodyRef,
+  onBodyFocus,
 }: DraftFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const dispatch = useAppDispatch();
   const accountId = useActiveAccount().id;
-  const { fontScale } = useWindowDimensions();
   const errors = useFieldErrorTexts(item, isSubmitted);
   const otherReferenceRef = useRef<TextInput>(null);
   const ownReferenceRef = useRef<TextInput>(null);
-  const bodyRef = useRef<TextInput>(null);
   const { draftId, draft } = item;
   const [isBodyPrefilled] = useState(draft.body !== '');
   const isReadOnly = !isEditable(item);
-  const referenceClasses =
-    fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 'w-full' : 'grow basis-[170px]';
 
-  // Publishes within the input event; a later update would move the caret.
-  const handleChange = (changes: Partial<Draft>): void => {
-    if (!isReadOnly) {
-      dispatch(updateDraft(accountId, draftId, changes));
-    }
-  };
+  const bindField = (field: DraftTextField): DraftFieldBinding => ({
+    draftId,
+    field,
+    value: draft[field],
+    error: errors[field],
+    readOnly: isReadOnly,
+  });
+
+  const referenceProps = {
+    placeholder: t('compose.fields.referencePlaceholder'),
+    autoCapitalize: 'none',
+    autoCorrect: false,
+    containerClassName:
+      fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 'w-full' : 'grow basis-[170px]',
+  } as const;
 
   return (
     <Card>
@@ -66,57 +66,43 @@ export function DraftFields({
         isReadOnly={isReadOnly}
       />
       <DraftTextInput
-        {...SINGLE_LINE_PROPS}
+        {...bindField('subject')}
+        nextInputRef={otherReferenceRef}
         label={t('compose.fields.subject')}
         placeholder={t('compose.fields.subjectPlaceholder')}
-        value={draft.subject}
-        error={errors.subject}
-        readOnly={isReadOnly}
-        onChangeText={subject => handleChange({ subject })}
-        onSubmitEditing={() => otherReferenceRef.current?.focus()}
       />
       <View className="flex-row flex-wrap">
         <DraftTextInput
-          {...REFERENCE_PROPS}
+          {...bindField('otherReference')}
+          {...referenceProps}
           ref={otherReferenceRef}
-          containerClassName={referenceClasses}
+          nextInputRef={ownReferenceRef}
           label={t('common.otherReference')}
-          placeholder={t('compose.fields.referencePlaceholder')}
-          value={draft.otherReference}
-          error={errors.otherReference}
-          readOnly={isReadOnly}
-          onChangeText={otherReference => handleChange({ otherReference })}
-          onSubmitEditing={() => ownReferenceRef.current?.focus()}
         />
         <DraftTextInput
-          {...REFERENCE_PROPS}
+          {...bindField('ownReference')}
+          {...referenceProps}
           ref={ownReferenceRef}
-          containerClassName={referenceClasses}
+          nextInputRef={bodyRef}
           label={t('common.ownReference')}
-          placeholder={t('compose.fields.referencePlaceholder')}
-          value={draft.ownReference}
-          error={errors.ownReference}
-          readOnly={isReadOnly}
-          onChangeText={ownReference => handleChange({ ownReference })}
-          onSubmitEditing={() => bodyRef.current?.focus()}
         />
       </View>
       <DraftTextInput
+        {...bindField('body')}
         ref={bodyRef}
         multiline
         label={t('compose.fields.body')}
-        value={draft.body}
-        error={errors.body}
-        readOnly={isReadOnly}
-        onChangeText={body => handleChange({ body })}
+        onFocus={onBodyFocus}
         // Scrolls past this height, so that it fits above the keyboard.
-        className={clsx('max-h-52', isBodyPrefilled ? 'min-h-52' : 'min-h-24')}
+        className={clsx('max-h-52', isBodyPrefilled ? 'min-h-52' : 'min-h-20')}
       />
       <SwitchRow
         title={t('compose.fields.requestAck')}
         value={draft.requestAck}
         isDisabled={isReadOnly}
-        onValueChange={requestAck => handleChange({ requestAck })}
+        onValueChange={requestAck =>
+          dispatch(updateDraft(accountId, draftId, { requestAck }))
+        }
       />
     </Card>
   );

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -23,8 +23,7 @@ interface DraftFileRowProps {
   canEdit: boolean;
 }
 
-/** Memoized, so that a keystroke renders no row. */
-export const DraftFileRow = memo(function DraftFileRow({
+export function DraftFileRow({
   draftId,
   attachment: { id, fileName, mimeType, sizeBytes, forwardedFrom },
   index,
@@ -118,4 +117,4 @@ export const DraftFileRow = memo(function DraftFileRow({
       </View>
     </CardSegment>
   );
-});
+}

@@ -15,7 +15,6 @@ import {
   type OutboxItem,
 } from '../../models/outbox';
 import { saveDraft, selectOutbox } from '../../reducers/outbox';
-import { Text } from '../../styles/Text';
 
 /** What went wrong with sending or storing the item. */
 export function DraftNotices({ item }: { item: OutboxItem }): ReactNode {
@@ -40,13 +39,9 @@ export function DraftNotices({ item }: { item: OutboxItem }): ReactNode {
         <Callout
           {...STATUS_STYLES.unsent}
           isAlert
-          title={t('compose.status.unsent')}
-          text={getSendErrorText(error)}
-        >
-          <Text size="xs" color="danger" className="-mt-2 pl-9">
-            {t('compose.unsentNote')}
-          </Text>
-        </Callout>
+          title={getSendErrorText(error)}
+          text={t('compose.unsentNote')}
+        />
       )}
       {status === 'unknown' && (
         <Callout

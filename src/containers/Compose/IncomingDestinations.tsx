@@ -44,6 +44,7 @@ function DraftChoice({ draft, onPress }: DraftChoiceProps): ReactNode {
       leading={<Avatar icon="file-edit-outline" />}
       title={subject}
       subtitle={recipientNames}
+      numberOfLines={2}
       hasChevron
       onPress={onPress}
     />
@@ -82,6 +83,7 @@ export function IncomingDestinations({
                 .join(', '),
             })}
             subtitle={exportedMessage.subject}
+            numberOfLines={2}
             hasChevron
             onPress={() =>
               void loadReplyTemplate(exportedMessage).then(selectNewDraft)

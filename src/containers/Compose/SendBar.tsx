@@ -56,16 +56,23 @@ function ActivityLine({ text, progress }: ActivityLineProps): ReactNode {
 
 interface SendBarProps {
   item: OutboxItem;
+  isPicking: boolean;
   onSend: () => void;
   onCheck: () => void;
 }
 
-export function SendBar({ item, onSend, onCheck }: SendBarProps): ReactNode {
+export function SendBar({
+  item,
+  isPicking,
+  onSend,
+  onCheck,
+}: SendBarProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const accountId = useActiveAccount().id;
   const { draftId, activity, pendingFileCount } = item;
   const status = getOutboxStatus(item);
+  const isAddingFiles = isPicking || pendingFileCount > 0;
 
   if (activity && activity.phase !== 'settling') {
     return (
@@ -97,15 +104,11 @@ export function SendBar({ item, onSend, onCheck }: SendBarProps): ReactNode {
   }
   return (
     <BottomBar>
-      {pendingFileCount > 0 && (
-        <ActivityLine
-          text={t('compose.files.adding', { count: pendingFileCount })}
-        />
-      )}
+      {isAddingFiles && <ActivityLine text={t('compose.files.adding')} />}
       <Button
         icon="send-outline"
         label={t('compose.send.action')}
-        isDisabled={pendingFileCount > 0 || status === 'sent'}
+        isDisabled={isAddingFiles || status === 'sent'}
         onPress={onSend}
       />
     </BottomBar>

@@ -34,8 +34,8 @@ export function useLeaveGuard(item: OutboxItem | undefined): void {
       await dispatch(saveDraft(accountId, draftId)).catch(showError);
       navigation.dispatch(leaveAction);
     } else if (choice === 'discard') {
+      // `useAutoClose` leaves once the item is gone.
       await dispatch(discardDraft(accountId, draftId));
-      navigation.dispatch(leaveAction);
     }
   };
 

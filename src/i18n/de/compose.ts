@@ -40,8 +40,7 @@ export const compose: typeof english = {
     forwarded: '{{size}} · weitergeleitet',
     addFiles: 'Dateien anhängen',
     addPhotos: 'Fotos anhängen',
-    adding_one: '1 Datei wird angehängt …',
-    adding_other: '{{count}} Dateien werden angehängt …',
+    adding: 'Dateien werden angehängt …',
     more_one: 'und 1 weitere Datei',
     more_other: 'und {{count}} weitere Dateien',
     preview: 'Vorschau',
@@ -115,7 +114,7 @@ export const compose: typeof english = {
     uploading: 'Dateien werden hochgeladen …',
     posting: 'Wird übermittelt …',
     checkAgain: 'Erneut prüfen',
-    stillUnknown: 'Der Server ist weiterhin nicht erreichbar.',
+    stillUnknown: 'Die Übermittlung ließ sich noch nicht prüfen.',
     delivered: 'Nachricht übermittelt',
   },
   status: {
@@ -162,7 +161,7 @@ export const compose: typeof english = {
       '{{name}} ist nicht mehr verfügbar, weil die zugehörige Nachricht gelöscht wurde. Entfernen Sie die Datei, um den Rest zu senden.',
   },
   unsentNote:
-    'Die Nachricht bleibt in den Entwürfen und geht erst hinaus, wenn Sie auf „Senden“ tippen.',
+    'Die Nachricht wurde nicht gesendet. Sie bleibt in den Entwürfen und geht erst hinaus, wenn Sie auf „Senden“ tippen.',
   saveFailure: {
     title: 'Dieser Entwurf ist nicht gespeichert',
     disk_full:
@@ -216,7 +215,8 @@ export const compose: typeof english = {
     reason: 'Grund: {{reason}}',
     match_one: 'Die Datei stimmt mit Ihrem Anhang überein',
     matchBoth: 'Beide Dateien stimmen mit Ihren Anhängen überein',
-    match_other: 'Alle {{count}} Dateien stimmen mit Ihren Anhängen überein',
+    match_other:
+      'Alle {{count, number}} Dateien stimmen mit Ihren Anhängen überein',
     mismatch:
       'Die übermittelten Dateien weichen von Ihren Anhängen ab. Öffnen und prüfen Sie sie.',
     unchecked:

@@ -33,8 +33,7 @@ export const compose = {
     forwarded: '{{size}} · forwarded',
     addFiles: 'Add files',
     addPhotos: 'Add photos',
-    adding_one: 'Adding 1 file…',
-    adding_other: 'Adding {{count}} files…',
+    adding: 'Adding files…',
     more_one: 'and 1 more file',
     more_other: 'and {{count}} more files',
     preview: 'Preview',
@@ -107,7 +106,7 @@ export const compose = {
     uploading: 'Uploading files…',
     posting: 'Delivering…',
     checkAgain: 'Check again',
-    stillUnknown: 'The server still cannot be reached.',
+    stillUnknown: 'Delivery could not be checked yet.',
     delivered: 'Message delivered',
   },
   status: {
@@ -147,7 +146,8 @@ export const compose = {
     forwarded_file_missing:
       '{{name}} is no longer available, because its message was deleted. Remove it to send the rest.',
   },
-  unsentNote: 'It stays in Drafts and leaves only when you tap Send.',
+  unsentNote:
+    'This message was not sent. It stays in Drafts and leaves only when you tap Send.',
   saveFailure: {
     title: 'This draft is not saved',
     disk_full:
@@ -197,7 +197,7 @@ export const compose = {
     reason: 'Reason: {{reason}}',
     match_one: 'The file matches what you attached',
     matchBoth: 'Both files match what you attached',
-    match_other: 'All {{count}} files match what you attached',
+    match_other: 'All {{count, number}} files match what you attached',
     mismatch:
       'The delivered files differ from what you attached. Open and check them.',
     unchecked:

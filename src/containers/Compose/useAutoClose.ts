@@ -19,19 +19,22 @@ function openCachedMessage(accountId: string, messageId: string): AppThunk {
   };
 }
 
-/** Once the item is sent, leaves Compose for the proof of its delivery. */
-export function useSentRedirect(item: OutboxItem | undefined): void {
+/** Closes Compose once its item is discarded or sent, and opens a sent message. */
+export function useAutoClose(item: OutboxItem | undefined): void {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const accountId = useActiveAccount().id;
+  const isFinished = !item || item.state === 'sent';
   const sentMessageId = item?.state === 'sent' ? item.id : null;
 
   useFocusEffect(
     useCallback(() => {
-      if (sentMessageId !== null) {
+      if (isFinished) {
         navigation.goBack();
+      }
+      if (sentMessageId !== null) {
         dispatch(openCachedMessage(accountId, sentMessageId));
       }
-    }, [accountId, dispatch, navigation, sentMessageId]),
+    }, [accountId, dispatch, isFinished, navigation, sentMessageId]),
   );
 }
