@@ -45,7 +45,7 @@ export async function runQuery<Row extends QueryResultRow>(
 }
 
 /** Creates the database `name` unless it exists, and resolves with its URL. */
-export async function ensureDatabase(
+async function ensureDatabase(
   name: string,
   templateName: string = 'template0',
 ): Promise<string> {
@@ -65,7 +65,7 @@ export async function ensureDatabase(
   return url.toString();
 }
 
-export async function dropDatabase(name: string): Promise<void> {
+async function dropDatabase(name: string): Promise<void> {
   await runQuery(
     getMaintenanceUrl(),
     `drop database if exists ${escapeIdentifier(name)} with (force)`,

@@ -1,6 +1,10 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
-import { fastify, type FastifyInstance } from 'fastify';
+import {
+  fastify,
+  type FastifyInstance,
+  type FastifyPluginAsync,
+} from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
@@ -46,11 +50,16 @@ export interface ServerOptions {
   logStream?: LogStream;
 }
 
+const pageRoutes: FastifyPluginAsync = async app => {
+  // The page sets a Content-Security-Policy of its own.
+  await app.register(helmet, { contentSecurityPolicy: false });
+  await app.register(transferPageRoutes);
+};
+
 const publicRoutes: RoutePlugin = async (app, options) => {
   await app.register(healthRoutes, options);
   await app.register(loginRoutes, options);
   await app.register(transferRoutes, options);
-  await app.register(transferPageRoutes, options);
 };
 
 const authenticatedRoutes: RoutePlugin = async (app, options) => {
@@ -95,21 +104,19 @@ export async function buildServer(
     throw new ApiError('not_found', 'No route matches this method and path');
   });
   app.addHook('onRequest', (_request, reply, done) => {
-    void reply.header('cache-control', 'no-store');
-    // The app derives "today" for dates of receipt from this header.
-    void reply.header('date', context.getCurrentTime().toUTCString());
+    void reply.headers({
+      'cache-control': 'no-store',
+      'x-content-type-options': 'nosniff',
+      // The app derives "today" for dates of receipt from this header.
+      date: context.getCurrentTime().toUTCString(),
+    });
     done();
   });
 
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
-    },
-  });
   await app.register(compress, { globalDecompression: false });
   await registerRateLimits(app, rateLimits);
   await registerOpenApi(app);
+  await app.register(pageRoutes);
   await app.register(publicRoutes, { context, rateLimits });
   await app.register(authenticatedRoutes, { context, rateLimits });
   return app;

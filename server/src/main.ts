@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-
 import { buildServer } from './buildServer';
 import { closeContext, openContext } from './context';
 import { SECOND_MS } from './durations';
@@ -9,6 +7,13 @@ import { startSweeper } from './sweeper/sweeper';
 
 const SHUTDOWN_TIMEOUT_MS = 8 * SECOND_MS;
 
+/** The listeners remain, because npm forwards a second copy of a signal. */
+function waitForStopSignal(): Promise<unknown> {
+  return new Promise(resolve => {
+    process.on('SIGTERM', resolve).on('SIGINT', resolve);
+  });
+}
+
 async function runServer(): Promise<void> {
   const settings = readSettings(process.env);
   const context = await openContext(settings);
@@ -17,10 +22,7 @@ async function runServer(): Promise<void> {
       trustProxy: settings.trustProxy,
       logStream: process.stdout,
     });
-    const stopSignal = Promise.race([
-      once(process, 'SIGTERM'),
-      once(process, 'SIGINT'),
-    ]);
+    const stopSignal = waitForStopSignal();
     await app.listen({ host: settings.host, port: settings.port });
     const stopSweeper = startSweeper(context, app.log);
 

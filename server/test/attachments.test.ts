@@ -101,6 +101,12 @@ describe('uploading', () => {
     expectError(await postPart(query, Buffer.alloc(1_000)), code);
   });
 
+  test('reports an expired session although a large part is in transit', async () => {
+    backend.clock.advance(HOUR_MS);
+
+    expectError(await postPart(`size=${FILE.length}`, FILE), 'unauthorized');
+  });
+
   test('refuses a JSON body', async () => {
     expectError(await postPart('size=2', {}), 'malformed_request');
   });

@@ -11,7 +11,7 @@ export interface CsvRow {
 
 /** Papa Parse treats a quote as data unless it is the cell's first character. */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
-  const quotedCell = `(?<=^|${delimiter}) *("(?:[^"]|"")*")`;
+  const quotedCell = `(?<=^|${delimiter}) *((?:"[^"]*")+)`;
   return text.replace(new RegExp(quotedCell, 'gm'), '$1');
 }
 

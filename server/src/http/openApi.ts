@@ -9,21 +9,19 @@ import {
 } from '@siegelpost/contract';
 import type { FastifyInstance } from 'fastify';
 import {
-  createJsonSchemaTransform,
-  createJsonSchemaTransformObject,
+  jsonSchemaTransform,
+  jsonSchemaTransformObject,
 } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-const schemaRegistry = z
-  .registry<{ id: string }>()
+// These become named components of the document.
+z.globalRegistry
   .add(attachmentSchema, { id: 'Attachment' })
   .add(directoryEntrySchema, { id: 'DirectoryEntry' })
   .add(errorBodySchema, { id: 'Error' })
   .add(folderSchema, { id: 'Folder' })
   .add(messageSchema, { id: 'Message' })
   .add(messageSummarySchema, { id: 'MessageSummary' });
-
-const transformRoute = createJsonSchemaTransform({ schemaRegistry });
 
 /** Collects the routes' schemas for `app.swagger()`. It serves nothing. */
 export async function registerOpenApi(app: FastifyInstance): Promise<void> {
@@ -40,11 +38,11 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
         ...(route.schema?.response as object | undefined),
         default: errorBodySchema,
       };
-      return transformRoute({
+      return jsonSchemaTransform({
         ...route,
         schema: { ...route.schema, response },
       });
     },
-    transformObject: createJsonSchemaTransformObject({ schemaRegistry }),
+    transformObject: jsonSchemaTransformObject,
   });
 }
