@@ -6,8 +6,6 @@ import type { RootState } from './rootReducer';
 import { createMailboxSlice } from './snapshotSlice';
 import { createMailboxThunk } from './thunks';
 
-const NO_MESSAGES: readonly MailMessage[] = [];
-
 export const mailSlice = createMailboxSlice<MailState>('mail');
 
 export function selectMail(state: RootState, accountId: string): MailState {
@@ -20,15 +18,6 @@ export function selectMessage(
   messageId: string,
 ): MailMessage | undefined {
   return selectMail(state, accountId).messages.byId.get(messageId);
-}
-
-export function selectFolderMessages(
-  state: RootState,
-  accountId: string,
-  folderId: string,
-): readonly MailMessage[] {
-  const { byFolderId } = selectMail(state, accountId).messages;
-  return byFolderId.get(folderId) ?? NO_MESSAGES;
 }
 
 /** Null while pending actions are merely on their way to the backend. */
