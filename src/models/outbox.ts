@@ -133,7 +133,9 @@ export interface AttachResult {
 /** What the screens say about an item. `unsent` and `sent` are certain. */
 export type OutboxStatus = 'draft' | 'sending' | 'unsent' | 'unknown' | 'sent';
 
-export function getOutboxStatus(item: OutboxItem): OutboxStatus {
+type SendProgress = Pick<OutboxItem, 'state' | 'error' | 'activity'>;
+
+export function getOutboxStatus(item: SendProgress): OutboxStatus {
   if (item.state === 'sent') {
     return 'sent';
   }
@@ -146,11 +148,11 @@ export function getOutboxStatus(item: OutboxItem): OutboxStatus {
   return item.error ? 'unsent' : 'draft';
 }
 
-export function isEditable({ state, activity }: OutboxItem): boolean {
+export function isEditable({ state, activity }: SendProgress): boolean {
   return (state === 'queued' || state === 'failed') && activity === null;
 }
 
-export function isCancellable({ activity }: OutboxItem): boolean {
+export function isCancellable({ activity }: SendProgress): boolean {
   return activity?.phase === 'connecting' || activity?.phase === 'uploading';
 }
 

@@ -3,6 +3,7 @@ import type { Attachment, DirectoryEntry } from '@siegelpost/contract';
 import { orderBy } from 'es-toolkit';
 
 import type { Mailbox } from '../core/mailbox/mailbox';
+import { EMPTY_DRAFT } from '../core/outbox/drafts';
 import { INITIAL_OUTBOX_STATE } from '../core/outbox/outboxStore';
 import type { IncomingBatch } from '../models/attachments';
 import type {
@@ -31,6 +32,14 @@ export function selectOutboxItem(
   draftId: string,
 ): OutboxItem | undefined {
   return selectOutbox(state, accountId).items.get(draftId);
+}
+
+export function selectDraft(
+  state: RootState,
+  accountId: string,
+  draftId: string,
+): Draft {
+  return selectOutboxItem(state, accountId, draftId)?.draft ?? EMPTY_DRAFT;
 }
 
 function wasSendRequested({ state, error }: OutboxItem): boolean {
@@ -160,6 +169,10 @@ export const replaceDraftFiles = createMailboxThunk(
 export const removeDraftFile = createMailboxThunk(
   ({ outbox }, draftId: string, attachmentId: string) =>
     outbox.files.removeFile(draftId, attachmentId),
+);
+
+export const validateDraft = createMailboxThunk(({ outbox }, draftId: string) =>
+  outbox.sender.validateDraft(draftId),
 );
 
 export const sendDraft = createMailboxThunk(({ outbox }, draftId: string) =>

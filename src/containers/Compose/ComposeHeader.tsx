@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '../../components/Header';
 import { useActiveAccount } from '../../hooks/useActiveAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { isEditable, type OutboxItem } from '../../models/outbox';
+import { isEditable } from '../../models/outbox';
 import { Text } from '../../styles/Text';
+import type { EditorItem } from './useEditorItem';
 
 /** Larger, the status would push the mailbox's name out of the header. */
 const MAX_STATUS_FONT_SCALE = 1.2;
 
 function getStatusKey(
-  item: OutboxItem,
+  item: EditorItem,
 ): 'notSaved' | 'status.unsent' | 'saved' | null {
   if (!isEditable(item) || item.isPristine || item.pendingFileCount > 0) {
     return null;
@@ -22,7 +23,7 @@ function getStatusKey(
   return item.error ? 'status.unsent' : 'saved';
 }
 
-export function ComposeHeader({ item }: { item: OutboxItem }): ReactNode {
+export function ComposeHeader({ item }: { item: EditorItem }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const account = useActiveAccount();

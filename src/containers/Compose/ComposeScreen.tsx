@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../models/navigation';
 import { DraftEditor } from './DraftEditor';
 import { useAutoClose } from './useAutoClose';
+import { useEditorItem } from './useEditorItem';
 import { useLeaveGuard } from './useLeaveGuard';
-import { useOutboxItem } from './useOutboxItem';
 
 export function ComposeScreen({ route }: ScreenProps<'Compose'>): ReactNode {
   const { draftId } = route.params;
-  const item = useOutboxItem(draftId);
+  const item = useEditorItem(draftId);
   useLeaveGuard(item);
   useAutoClose(item);
 

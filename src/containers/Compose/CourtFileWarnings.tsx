@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -77,7 +77,7 @@ interface CourtFileWarningsProps {
 }
 
 /** The last row of a card of files. */
-export const CourtFileWarnings = memo(function CourtFileWarnings({
+export function CourtFileWarnings({
   draftId,
   findings: { invalidNames, wrongFormatFiles, emptyFiles },
 }: CourtFileWarningsProps): ReactNode {
@@ -95,4 +95,4 @@ export const CourtFileWarnings = memo(function CourtFileWarnings({
       <FileWarning type="emptyFile" files={emptyFiles} />
     </View>
   );
-});
+}

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { CardSegment } from '../../components/CardSegment';
 import { Screen } from '../../components/Screen';
 import type { DraftAttachment } from '../../models/attachments';
-import { isEditable, type OutboxItem } from '../../models/outbox';
+import { isEditable } from '../../models/outbox';
 import { AddFileButtons } from './AddFileButtons';
 import { ComposeHeader } from './ComposeHeader';
 import { CourtFileWarnings } from './CourtFileWarnings';
@@ -16,6 +16,7 @@ import { DraftFilesHeading } from './DraftFilesHeading';
 import { DraftNotices } from './DraftNotices';
 import { SendBar } from './SendBar';
 import { useCourtFindings } from './useCourtFindings';
+import type { EditorItem } from './useEditorItem';
 import { useFilePicker } from './useFilePicker';
 import { useFormScroll } from './useFormScroll';
 import { useSendFlow } from './useSendFlow';
@@ -28,7 +29,7 @@ function getAttachmentKey({ id }: DraftAttachment): string {
   return id;
 }
 
-export function DraftEditor({ item }: { item: OutboxItem }): ReactNode {
+export function DraftEditor({ item }: { item: EditorItem }): ReactNode {
   const { listRef, formRef, bodyRef, scrollToTop, scrollToFocusedBody } =
     useFormScroll();
   const { isPicking, pickFiles } = useFilePicker(item.draftId);

@@ -7,18 +7,19 @@ import { Card } from '../../components/Card';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { DraftTextField } from '../../core/outbox/draftValidation';
 import { useActiveAccount } from '../../hooks/useActiveAccount';
-import { useAppDispatch } from '../../hooks/useStore';
-import { isEditable, type OutboxItem } from '../../models/outbox';
-import { updateDraft } from '../../reducers/outbox';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { isEditable } from '../../models/outbox';
+import { selectDraft, updateDraft } from '../../reducers/outbox';
 import { type DraftFieldBinding, DraftTextInput } from './DraftTextInput';
 import { RecipientsField } from './RecipientsField';
+import type { EditorItem } from './useEditorItem';
 import { useFieldErrorTexts } from './useFieldErrorTexts';
 
 /** Above this font scale, each reference needs a row of its own. */
 const MAX_TWO_COLUMN_FONT_SCALE = 1.1;
 
 interface DraftFieldsProps {
-  item: OutboxItem;
+  item: EditorItem;
   isSubmitted: boolean;
   bodyRef: RefObject<TextInput | null>;
   onBodyFocus: () => void;
@@ -34,10 +35,11 @@ export function DraftFields({
   const { fontScale } = useWindowDimensions();
   const dispatch = useAppDispatch();
   const accountId = useActiveAccount().id;
-  const errors = useFieldErrorTexts(item, isSubmitted);
+  const { draftId, error } = item;
+  const draft = useAppSelector(state => selectDraft(state, accountId, draftId));
+  const errors = useFieldErrorTexts({ draft, error }, isSubmitted);
   const otherReferenceRef = useRef<TextInput>(null);
   const ownReferenceRef = useRef<TextInput>(null);
-  const { draftId, draft } = item;
   const [isBodyPrefilled] = useState(draft.body !== '');
   const isReadOnly = !isEditable(item);
 

@@ -9,15 +9,12 @@ import { useSendErrorText } from '../../components/outbox/useSendErrorText';
 import { useActiveAccount } from '../../hooks/useActiveAccount';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import {
-  getOutboxStatus,
-  isEditable,
-  type OutboxItem,
-} from '../../models/outbox';
+import { getOutboxStatus, isEditable } from '../../models/outbox';
 import { saveDraft, selectOutbox } from '../../reducers/outbox';
+import type { EditorItem } from './useEditorItem';
 
 /** What went wrong with sending or storing the item. */
-export function DraftNotices({ item }: { item: OutboxItem }): ReactNode {
+export function DraftNotices({ item }: { item: EditorItem }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showError = useErrorToast();
@@ -62,7 +59,7 @@ export function DraftNotices({ item }: { item: OutboxItem }): ReactNode {
           <Button
             variant="secondary"
             size="small"
-            label={t('common.retry')}
+            label={t('compose.saveFailure.retry')}
             onPress={handleSave}
           />
         </Callout>

@@ -10,13 +10,10 @@ import { useActiveAccount } from '../../hooks/useActiveAccount';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormats } from '../../hooks/useFormats';
 import { useAppDispatch } from '../../hooks/useStore';
-import {
-  getOutboxStatus,
-  isCancellable,
-  type OutboxItem,
-} from '../../models/outbox';
+import { getOutboxStatus, isCancellable } from '../../models/outbox';
 import { cancelSend } from '../../reducers/outbox';
 import { Text } from '../../styles/Text';
+import type { EditorItem } from './useEditorItem';
 
 interface ActivityLineProps {
   text: string;
@@ -55,7 +52,7 @@ function ActivityLine({ text, progress }: ActivityLineProps): ReactNode {
 }
 
 interface SendBarProps {
-  item: OutboxItem;
+  item: EditorItem;
   isPicking: boolean;
   onSend: () => void;
   onCheck: () => void;

@@ -4,10 +4,10 @@ import { useCallback } from 'react';
 import { useActiveAccount } from '../../hooks/useActiveAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../hooks/useStore';
-import type { OutboxItem } from '../../models/outbox';
 import { selectMessage } from '../../reducers/mail';
 import { listOpened, messageOpened } from '../../reducers/selection';
 import type { AppThunk } from '../../reducers/thunks';
+import type { EditorItem } from './useEditorItem';
 
 function openCachedMessage(accountId: string, messageId: string): AppThunk {
   return (dispatch, getState) => {
@@ -20,7 +20,7 @@ function openCachedMessage(accountId: string, messageId: string): AppThunk {
 }
 
 /** Closes Compose once its item is discarded or sent, and opens a sent message. */
-export function useAutoClose(item: OutboxItem | undefined): void {
+export function useAutoClose(item: EditorItem | undefined): void {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const accountId = useActiveAccount().id;

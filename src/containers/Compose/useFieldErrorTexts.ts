@@ -17,7 +17,7 @@ import type { OutboxItem } from '../../models/outbox';
 
 /** A value over its limit is reported at once, a missing one after Send. */
 export function useFieldErrorTexts(
-  { draft, error }: OutboxItem,
+  { draft, error }: Pick<OutboxItem, 'draft' | 'error'>,
   isSubmitted: boolean,
 ): Record<keyof FieldErrors, string | null> {
   const { t } = useTranslation();

@@ -8,12 +8,13 @@ import { useActiveAccount } from '../../hooks/useActiveAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useAppDispatch } from '../../hooks/useStore';
-import { isEditable, type OutboxItem } from '../../models/outbox';
+import { isEditable } from '../../models/outbox';
 import { discardDraft, saveDraft } from '../../reducers/outbox';
 import { type LeaveChoice, LeaveSheet } from './LeaveSheet';
+import type { EditorItem } from './useEditorItem';
 
 /** Asks to keep or discard an edited draft, however the user leaves Compose. */
-export function useLeaveGuard(item: OutboxItem | undefined): void {
+export function useLeaveGuard(item: EditorItem | undefined): void {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const showError = useErrorToast();
@@ -23,7 +24,7 @@ export function useLeaveGuard(item: OutboxItem | undefined): void {
     item && isEditable(item) && !item.isPristine ? item : null;
 
   const askBeforeLeaving = async (
-    { draftId, error }: OutboxItem,
+    { draftId, error }: EditorItem,
     leaveAction: NavigationAction,
   ): Promise<void> => {
     const choice = await showSheet<LeaveChoice>(close => (

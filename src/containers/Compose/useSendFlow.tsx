@@ -4,20 +4,20 @@ import { Keyboard } from 'react-native';
 
 import { useSheets } from '../../components/sheets/useSheets';
 import { showToast } from '../../components/Toast';
-import { isReadyToSend } from '../../core/outbox/draftValidation';
 import { useActiveAccount } from '../../hooks/useActiveAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useAppDispatch } from '../../hooks/useStore';
-import type { OutboxItem, SendOutcome } from '../../models/outbox';
+import type { SendOutcome } from '../../models/outbox';
 import {
   removeRecipient,
   sendDraft,
   settleOutboxItem,
   updateDraft,
+  validateDraft,
 } from '../../reducers/outbox';
 import { type ReviewChoice, ReviewSheet } from './ReviewSheet';
-import { useSendLimits } from './useSendLimits';
+import type { EditorItem } from './useEditorItem';
 
 interface SendFlow {
   /** Send was tapped, so missing values count as errors. */
@@ -28,7 +28,7 @@ interface SendFlow {
 
 /** `revealErrors` scrolls to where field errors and the send's status show. */
 export function useSendFlow(
-  item: OutboxItem,
+  item: EditorItem,
   revealErrors: () => void,
 ): SendFlow {
   const { t } = useTranslation();
@@ -36,7 +36,6 @@ export function useSendFlow(
   const dispatch = useAppDispatch();
   const showError = useErrorToast();
   const { showSheet } = useSheets();
-  const { limits } = useSendLimits();
   const accountId = useActiveAccount().id;
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { draftId } = item;
@@ -75,7 +74,7 @@ export function useSendFlow(
     isSubmitted,
     requestSend: () => {
       setIsSubmitted(true);
-      if (isReadyToSend(item, limits)) {
+      if (dispatch(validateDraft(accountId, draftId))) {
         reviewAndSend().catch(showError);
       } else {
         Keyboard.dismiss();

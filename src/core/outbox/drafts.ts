@@ -6,7 +6,7 @@ import type { Draft, DraftRecipient, DraftTemplate } from '../../models/outbox';
 import type { OutgoingFiles } from '../attachments/outgoingFiles';
 import type { OutboxStore } from './outboxStore';
 
-const EMPTY_DRAFT: Draft = {
+export const EMPTY_DRAFT: Draft = {
   recipients: [],
   subject: '',
   body: '',

@@ -17,18 +17,26 @@ export class Sender {
 
   constructor(private readonly dependencies: SendDependencies) {}
 
+  /** Returns whether the draft meets every rule that blocks a send. */
+  validateDraft(draftId: string): boolean {
+    const { context, store } = this.dependencies;
+    const item = store.findItem(draftId);
+    const { limits } = context.session.getSnapshot();
+    return item !== undefined && isReadyToSend(item, limits);
+  }
+
   /**
    * The only call that posts a message. A repeated call joins the running
    * attempt, and for an item whose delivery is unknown it only settles.
    */
   async sendDraft(draftId: string): Promise<SendOutcome> {
-    const { context, store } = this.dependencies;
+    const { store } = this.dependencies;
     const state = store.findItem(draftId)?.state;
     if (this.attempts.has(draftId) || state === 'sending' || state === 'sent') {
       return this.settleItem(draftId);
     }
     const item = store.getEditableItem(draftId);
-    if (!isReadyToSend(item, context.session.getSnapshot().limits)) {
+    if (!this.validateDraft(draftId)) {
       return 'invalid';
     }
     return this.startAttempt(item, attempt => attempt.sendItem());

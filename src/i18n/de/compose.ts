@@ -164,6 +164,7 @@ export const compose: typeof english = {
     'Die Nachricht wurde nicht gesendet. Sie bleibt in den Entwürfen und geht erst hinaus, wenn Sie auf „Senden“ tippen.',
   saveFailure: {
     title: 'Dieser Entwurf ist nicht gespeichert',
+    retry: 'Erneut speichern',
     disk_full:
       'Der Speicher dieses Geräts ist voll. Schaffen Sie Platz, bevor Sie Siegelpost schließen.',
     storage:

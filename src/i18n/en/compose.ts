@@ -150,6 +150,7 @@ export const compose = {
     'This message was not sent. It stays in Drafts and leaves only when you tap Send.',
   saveFailure: {
     title: 'This draft is not saved',
+    retry: 'Save again',
     disk_full:
       'This device’s storage is full. Free up space before you close Siegelpost.',
     storage: 'Your latest changes would be lost if Siegelpost closed now.',
