@@ -67,8 +67,10 @@ function createTokens(
     for (const synonym of getSynonyms(word, text)) {
       tokens.push({ form: getWordForm(synonym), field, words: [word] });
     }
+    // Found when typed as one word too: "Hansjürgen", "Badhomburg".
     const next = words[index + 1];
-    if (next && text.slice(word.end, next.start) === '-') {
+    const isTownName = field === 'city' && next?.role === 'plain';
+    if (next && (isTownName || text.slice(word.end, next.start) === '-')) {
       const compound = getWordForm(text.slice(word.start, next.end));
       tokens.push({ form: compound, field, words: [word, next] });
     }

@@ -90,6 +90,12 @@ test.each([
   expect(rankNames(text, [createEntry(name)])).toEqual([`~${name}`]);
 });
 
+test('a city of two words is found without its space', () => {
+  const court = createCourt('Amtsgericht Bad Iburg', 'Bad Iburg');
+
+  expect(rankNames('AG Badiburg', [court])).toEqual([court.name]);
+});
+
 test('a name with other vowels is not similar', () => {
   expect(rankNames('Meier', [createEntry('Anna Mohr')])).toEqual([]);
 });

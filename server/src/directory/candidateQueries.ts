@@ -18,6 +18,9 @@ import { type Corrections, MAX_PREFIX_LENGTH } from './vocabulary';
 // Each query yields a limited number of candidates in no useful order. So every
 // way to rank high has a query of its own, which weaker matches cannot fill.
 
+/** Correcting more words at once takes longer than all other queries together. */
+const MAX_MULTI_TYPO_WORD_COUNT = 3;
+
 function matchWord(
   { form, expansions }: QueryWord,
   isPrefix: boolean,
@@ -157,7 +160,10 @@ export function buildTypoQueries(
       ),
     ),
   );
-  if (correctableWords.length > 1) {
+  if (
+    correctableWords.length > 1 &&
+    words.length <= MAX_MULTI_TYPO_WORD_COUNT
+  ) {
     queries.push(
       matchAll(words.map(word => matchCorrections(word, corrections, 'word'))),
     );

@@ -41,7 +41,7 @@ export const directoryRoutes: RoutePlugin = async (app, { context }) => {
         operationId: 'listCourts',
         summary: 'List every court; 304 if If-None-Match has the current ETag',
         tags,
-        response: { 200: entryListSchema, 304: noContentSchema },
+        response: { 200: entryListSchema, 304: noContentSchema.optional() },
       },
     },
     async (request, reply) => {

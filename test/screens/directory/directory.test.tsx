@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { flushUpdates, renderUnlockedApp } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 import { createFakes, type Fakes } from '../../support/testContext';
 
 let fakes: Fakes;
@@ -9,17 +10,15 @@ beforeEach(() => {
   fakes = createFakes();
 });
 
-async function pressControl(
-  role: 'button' | 'checkbox' | 'radio',
-  name: string | RegExp,
-) {
-  const control = await screen.findByRole(role, { name });
-  await flushUpdates(() => fireEvent.press(control));
+async function selectEntry(name: string) {
+  fireEvent.press(
+    await screen.findByRole('checkbox', { name: `Select ${name}` }),
+  );
 }
 
 async function openDirectory() {
   await renderUnlockedApp(fakes);
-  await pressControl('button', 'Directory');
+  await pressButton('Directory');
 }
 
 function typeQuery(text: string) {
@@ -51,10 +50,10 @@ test('the only result is not picked for the lawyer', async () => {
 test('a pick can be taken back after its row is gone', async () => {
   await openDirectory();
   typeQuery('LG Köln');
-  await pressControl('checkbox', 'Select Landgericht Köln');
+  await selectEntry('Landgericht Köln');
   typeQuery('');
 
-  await pressControl('button', 'Remove recipient Landgericht Köln');
+  await pressButton('Remove recipient Landgericht Köln');
 
   expect(screen.queryByRole('button', { name: /^Write to/ })).toBeNull();
 });
@@ -62,9 +61,9 @@ test('a pick can be taken back after its row is gone', async () => {
 test('a recipient of the draft cannot be added twice', async () => {
   await openDirectory();
   typeQuery('LG Köln');
-  await pressControl('checkbox', 'Select Landgericht Köln');
-  await pressControl('button', 'Write to 1 recipient');
-  await pressControl('button', 'Add recipient');
+  await selectEntry('Landgericht Köln');
+  await pressButton('Write to 1 recipient');
+  await pressButton('Add recipient');
 
   typeQuery('LG Köln');
 
@@ -108,10 +107,10 @@ test('no results come with advice', async () => {
 
 test('a filter that hides every result can be lifted', async () => {
   await openDirectory();
-  await pressControl('radio', 'Notaries');
+  fireEvent.press(screen.getByRole('radio', { name: 'Notaries' }));
   typeQuery('Weidner');
 
-  await pressControl('button', 'Search all kinds');
+  await pressButton('Search all kinds');
 
   expect(
     await screen.findByRole('checkbox', { name: 'Select Jonas Weidner' }),
@@ -123,7 +122,7 @@ test('a failed search can be retried', async () => {
   fakes.server.failRequests('GET /directory', 'unavailable', { times: 1 });
   typeQuery('Weidner');
 
-  await pressControl('button', 'Try again');
+  await pressButton('Try again');
 
   expect(
     await screen.findByRole('checkbox', { name: 'Select Jonas Weidner' }),
