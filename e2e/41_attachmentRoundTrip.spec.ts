@@ -1,8 +1,9 @@
-import { AttachmentsPage } from './support/attachmentsPage';
+import { getFileRow } from './support/attachmentLocators';
 import { ComposePage } from './support/composePage';
 import type { DeviceDriver } from './support/device';
 import { createPdfFile, createTextFile } from './support/files';
-import { expect, test } from './support/test';
+import { test } from './support/mailScreens';
+import { expect } from './support/test';
 
 /** The paths of all files on the device that hold an unencrypted PDF. */
 async function findPlainCopies(device: DeviceDriver): Promise<string[]> {
@@ -18,11 +19,11 @@ async function findPlainCopies(device: DeviceDriver): Promise<string[]> {
 test('A file goes to another app, and its edited copy returns in a reply', async ({
   page,
   app,
+  mail,
   device,
   colleague,
   lawyer,
 }) => {
-  const ui = new AttachmentsPage(page);
   const compose = new ComposePage(page);
   const fileName = 'Anlage #3 – 50% & mehr.pdf';
   const original = await createPdfFile(fileName);
@@ -32,13 +33,14 @@ test('A file goes to another app, and its edited copy returns in a reply', async
     files: [{ ...original, mimeType: 'application/octet-stream' }],
   });
   await app.start();
-  await ui.openMessage('Vergleich');
-  await ui.getRow(fileName).click();
+  await mail.openFolder('Inbox');
+  await mail.openMessage('Vergleich');
+  await getFileRow(page, fileName).click();
 
-  await ui.getButton('Open in…').click();
-  await expect(ui.getHeading('Bring your changes back')).toBeVisible();
+  await mail.getButton('Open in…').click();
+  await expect(mail.getHeading('Bring your changes back')).toBeVisible();
   await app.checkAccessibility();
-  await ui.getButton('Continue').click();
+  await mail.getButton('Continue').click();
   expect(await device.acceptInOtherApp('Share sheet')).toEqual([original]);
   expect(await findPlainCopies(device)).toHaveLength(2);
 
@@ -46,11 +48,11 @@ test('A file goes to another app, and its edited copy returns in a reply', async
   await app.restart();
   await device.shareFilesWithApp([edited]);
   await app.enterPin();
-  await ui.getButton(/^Reply to Markus Muster/).click();
-  await ui.getRow(fileName).click();
-  await ui.getButton('Preview').click();
-  await expect(ui.getButton(/^Page 1 of 2/)).toBeVisible();
-  await ui.getButton('Close').click();
+  await mail.getButton(/^Reply to Markus Muster/).click();
+  await getFileRow(page, fileName).click();
+  await mail.getButton('Preview').click();
+  await expect(mail.getButton(/^Page 1 of 2/)).toBeVisible();
+  await mail.getButton('Close').click();
   await compose.sendMessage();
   await expect(compose.deliveredHeading).toBeVisible();
 
@@ -70,11 +72,11 @@ test('A file goes to another app, and its edited copy returns in a reply', async
 test('Files that are saved for offline leave the app without a connection', async ({
   page,
   app,
+  mail,
   device,
   court,
   lawyer,
 }) => {
-  const ui = new AttachmentsPage(page);
   const judgment = await createPdfFile('Urteil.pdf');
   const signature = createTextFile(
     'Urteil.pdf.p7s',
@@ -85,72 +87,76 @@ test('Files that are saved for offline leave the app without a connection', asyn
   const files = [judgment, signature, minutes];
   await court.sendMail([lawyer], { subject: 'Termin', files });
   await app.start();
-  await ui.openMessage('Termin');
-  await ui.getButton(/^Save for offline/).click();
+  await mail.openFolder('Inbox');
+  await mail.openMessage('Termin');
+  await mail.getButton(/^Save for offline/).click();
   await expect(page.getByText('All files are available offline')).toBeVisible();
   await device.setOffline(true);
 
-  await ui.getButton('Open all in…').click();
-  await ui.getButton('Continue').click();
+  await mail.getButton('Open all in…').click();
+  await mail.getButton('Continue').click();
   expect(await device.acceptInOtherApp('Share sheet')).toEqual(files);
 
-  await ui.getButton('Actions for Urteil.pdf').click();
+  await mail.getButton('Actions for Urteil.pdf').click();
   await app.checkAccessibility();
-  await ui.getButton(/^Open with A PDF reader/).click();
+  await mail.getButton(/^Open with A PDF reader/).click();
   expect(await device.acceptInOtherApp('Open with')).toEqual([judgment]);
 
-  await ui.getButton('Actions for Protokoll.pdf').click();
-  expect(minutes).toMatchObject(await device.saveFile(ui.getButton(/^Save/)));
+  await mail.getButton('Actions for Protokoll.pdf').click();
+  expect(minutes).toMatchObject(await device.saveFile(mail.getButton(/^Save/)));
 
-  await ui.getButton('Actions for all attachments').click();
-  await ui.getButton('Select files').click();
+  await mail.getButton('Actions for all attachments').click();
+  await mail.getButton('Select files').click();
   await page.getByRole('checkbox', { name: /^Protokoll/ }).click();
   await app.checkAccessibility();
-  await ui.getButton('Open in…').click();
+  await mail.getButton('Open in…').click();
   expect(await device.acceptInOtherApp('Share sheet')).toEqual([minutes]);
 });
 
 test('A PDF sent with a receipt request arrives byte for byte and is confirmed', async ({
   page,
   app,
+  mail,
   device,
   lawyer,
   colleague,
 }) => {
-  const ui = new AttachmentsPage(page);
   const compose = new ComposePage(page);
   const brief = await createPdfFile('Schriftsatz.pdf', { pageCount: 3 });
   const switchMailbox = async (name: string) => {
-    await ui.getButton('Back').click();
-    await ui.getButton('Back').click();
-    await ui.getButton(/^Switch mailbox/).click();
-    await ui.getButton(new RegExp(`^${name}`)).click();
-    await ui.getButton(/Update now/).click();
+    await mail.getButton('Back').click();
+    await mail.getButton('Back').click();
+    await mail.getButton(/^Switch mailbox/).click();
+    await mail.getButton(new RegExp(`^${name}`)).click();
+    await mail.getButton(/Update now/).click();
   };
   await app.start({ mailboxes: [lawyer, colleague] });
 
   await compose.startMessage(colleague.name, 'Zustellung');
   await page.getByRole('switch', { name: 'Request receipt' }).click();
-  await device.pickFiles(ui.getButton('Add files'), [brief]);
-  await expect(ui.getRow(brief.name)).toBeVisible();
+  await device.pickFiles(mail.getButton('Add files'), [brief]);
+  await expect(getFileRow(page, brief.name)).toBeVisible();
   await compose.sendMessage();
   await expect(compose.deliveredHeading).toBeVisible();
-  await expect(ui.getRow(brief.name)).toContainText('· available offline');
+  await expect(getFileRow(page, brief.name)).toContainText(
+    '· available offline',
+  );
 
   await switchMailbox(colleague.name);
-  await ui.openMessage('Zustellung');
-  await ui.getRow(brief.name).click();
-  await expect(ui.getButton(/^Page 1 of/)).toBeVisible();
-  expect(brief).toMatchObject(await device.saveFile(ui.getButton('Save')));
-  await ui.getButton('Close').click();
-  await ui.getButton('Confirm receipt').click();
+  await mail.openFolder('Inbox');
+  await mail.openMessage('Zustellung');
+  await getFileRow(page, brief.name).click();
+  await expect(mail.getButton(/^Page 1 of/)).toBeVisible();
+  expect(brief).toMatchObject(await device.saveFile(mail.getButton('Save')));
+  await mail.getButton('Close').click();
+  await mail.getButton('Confirm receipt').click();
   await expect(page.getByText('Opened', { exact: true })).toBeVisible();
   await Promise.all([
     page.waitForResponse('**/ack/confirm'),
-    ui.getButton(/^Confirm as of/).click(),
+    mail.getButton(/^Confirm as of/).click(),
   ]);
 
   await switchMailbox(lawyer.name);
-  await ui.getButton(/^Sent/).click();
-  await expect(ui.getButton(/, Zustellung,.*Confirmed$/)).toBeVisible();
+  await mail.getButton(/^Sent/).click();
+  await expect(mail.getButton(/, Zustellung,.*Confirmed$/)).toBeVisible();
 });

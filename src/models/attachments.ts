@@ -42,6 +42,12 @@ export type FileKind =
   | 'signature'
   | 'other';
 
+export interface MessageAttachments {
+  accountId: string;
+  messageId: string;
+  attachments: readonly Attachment[];
+}
+
 export interface MessageFile {
   type: 'message';
   messageId: string;

@@ -8,6 +8,7 @@ import type {
   AttachmentsState,
   FileExport,
   FileState,
+  MessageAttachments,
   MessageFile,
   MessageFiles,
 } from '../models/attachments';
@@ -46,6 +47,33 @@ export function selectReceivedBytes(
     return fileState.receivedBytes;
   }
   return fileState?.status === 'cached' ? file.attachment.sizeBytes : 0;
+}
+
+/** The attachments that need a connection to open. */
+export function selectMissingFiles(
+  state: RootState,
+  { accountId, messageId, attachments }: MessageAttachments,
+): Attachment[] {
+  const { fileStates } = selectMessageFiles(state, accountId, messageId);
+  return attachments.filter(
+    ({ id, sizeBytes }) => sizeBytes > 0 && fileStates[id]?.status !== 'cached',
+  );
+}
+
+export function selectOfflineStatus(
+  state: RootState,
+  message: MessageAttachments,
+): 'unknown' | 'incomplete' | 'saving' | 'complete' {
+  const files = selectMessageFiles(state, message.accountId, message.messageId);
+  if (files.isSavingForOffline) {
+    return 'saving';
+  }
+  if (message.attachments.some(({ id }) => !files.fileStates[id])) {
+    return 'unknown';
+  }
+  return selectMissingFiles(state, message).length > 0
+    ? 'incomplete'
+    : 'complete';
 }
 
 /** The message from which a file last went to another app. */

@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import type { Attachment } from '@siegelpost/contract';
-import { noop, xor } from 'es-toolkit';
+import { xor } from 'es-toolkit';
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
@@ -9,21 +9,23 @@ import {
   type SignedFile,
 } from '../../core/attachments/signatures';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAppDispatch } from '../../hooks/useStore';
-import { createMessageFile, type MessageFile } from '../../models/attachments';
-import { cancelDownload, downloadFile } from '../../reducers/attachments';
-import { Avatar } from '../Avatar';
+import { useAppSelector } from '../../hooks/useStore';
+import {
+  createMessageFile,
+  type MessageAttachments,
+  type MessageFile,
+} from '../../models/attachments';
+import { selectOfflineStatus } from '../../reducers/attachments';
 import { CardSegment } from '../CardSegment';
-import { ListRow } from '../ListRow';
 import { AttachmentListHeading } from './AttachmentListHeading';
 import { AttachmentRow } from './AttachmentRow';
 import { FileSelectionBar } from './FileSelectionBar';
 import { OfflineProgressBar } from './OfflineProgressBar';
+import { SaveForOfflineRow } from './SaveForOfflineRow';
 import { useFileExport } from './useFileExport';
 import { useFileMenu } from './useFileMenu';
-import { type MessageAttachments, useMessageFiles } from './useMessageFiles';
-import { useSaveForOfflineAction } from './useSaveForOfflineAction';
 import { type ScrollOffsetProps, useScrollOffset } from './useScrollOffset';
+import { useStoredFileStates } from './useStoredFileStates';
 
 /** The header grows when the text arrives; the view must stay at its top. */
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -44,10 +46,11 @@ export function AttachmentList({
   ...message
 }: AttachmentListProps): ReactNode {
   const { accountId, messageId, attachments } = message;
-  const dispatch = useAppDispatch();
+  useStoredFileStates(message);
   const navigation = useAppNavigation();
-  const files = useMessageFiles(message);
-  const saveAction = useSaveForOfflineAction(message, files);
+  const offlineStatus = useAppSelector(state =>
+    selectOfflineStatus(state, message),
+  );
   const startExport = useFileExport(accountId);
   const showFileMenu = useFileMenu(startExport);
   const scrollProps = useScrollOffset<Document>({
@@ -56,6 +59,7 @@ export function AttachmentList({
   });
   const documents = useMemo(() => pairSignatures(attachments), [attachments]);
   const [selectedIndexes, setSelectedIndexes] = useState<number[] | null>(null);
+  const hasSaveRow = offlineStatus === 'incomplete';
 
   const createSource = (file: Attachment): MessageFile =>
     createMessageFile(messageId, file);
@@ -84,12 +88,13 @@ export function AttachmentList({
     return (
       <CardSegment
         isFirst={rowIndex === 0}
-        isLast={rowIndex === documents.length - 1 && !!saveAction.isDisabled}
+        isLast={rowIndex === documents.length - 1 && !hasSaveRow}
         className="mx-4"
       >
         <AttachmentRow
+          accountId={accountId}
+          messageId={messageId}
           document={item}
-          state={files.fileStates[file.id]}
           isSelected={selectedIndexes?.includes(index)}
           onPress={() =>
             selectedIndexes ? toggleSelection(index) : openPreview(index)
@@ -97,13 +102,6 @@ export function AttachmentList({
           onLongPress={() => toggleSelection(index)}
           onShowMenu={() =>
             showFileMenu(createSource(file), signatures.map(createSource))
-          }
-          onCancel={() =>
-            void dispatch(cancelDownload(accountId, messageId, file.id))
-          }
-          onRetry={() =>
-            // The row itself shows another failure.
-            void dispatch(downloadFile(accountId, messageId, file)).catch(noop)
           }
         />
       </CardSegment>
@@ -123,8 +121,7 @@ export function AttachmentList({
             {header}
             {attachments.length > 0 && (
               <AttachmentListHeading
-                fileCount={attachments.length}
-                saveForOfflineAction={saveAction}
+                message={message}
                 onOpenAll={() => shareFiles(attachments)}
                 onStartSelection={() => setSelectedIndexes([])}
               />
@@ -133,21 +130,12 @@ export function AttachmentList({
         }
         ListFooterComponent={
           <View className="px-4 pb-4">
-            {!saveAction.isDisabled && (
-              <CardSegment isFirst={false} isLast>
-                <ListRow
-                  leading={<Avatar icon={saveAction.icon} />}
-                  title={saveAction.label}
-                  subtitle={saveAction.subtitle}
-                  onPress={saveAction.onPress}
-                />
-              </CardSegment>
-            )}
+            {hasSaveRow && <SaveForOfflineRow {...message} />}
             {footer ? <View className="pt-3">{footer}</View> : null}
           </View>
         }
       />
-      {files.isSavingForOffline && <OfflineProgressBar {...message} />}
+      {offlineStatus === 'saving' && <OfflineProgressBar {...message} />}
       {selectedIndexes && (
         <FileSelectionBar
           selectedCount={selectedIndexes.length}

@@ -2,28 +2,29 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { MessageAttachments } from '../../models/attachments';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { SectionLabel } from '../SectionLabel';
 import type { MenuItem } from '../sheets/MenuSheet';
 import { useSheets } from '../sheets/useSheets';
+import { useSaveForOfflineAction } from './useSaveForOfflineAction';
 
 interface AttachmentListHeadingProps {
-  /** Signature files included. */
-  fileCount: number;
-  saveForOfflineAction: MenuItem;
+  message: MessageAttachments;
   onOpenAll: () => void;
   onStartSelection: () => void;
 }
 
 export function AttachmentListHeading({
-  fileCount,
-  saveForOfflineAction,
+  message,
   onOpenAll,
   onStartSelection,
 }: AttachmentListHeadingProps): ReactNode {
   const { t } = useTranslation();
   const { showMenu } = useSheets();
+  const saveForOfflineAction = useSaveForOfflineAction(message);
+  const fileCount = message.attachments.length;
   const title = t('attachments.count', { count: fileCount });
 
   const handleShowMenu = (): void => {

@@ -1,81 +1,109 @@
 import type { Attachment } from '@siegelpost/contract';
 import { clsx } from 'clsx';
+import { noop } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { getFileKind } from '../../core/attachments/fileTypes';
+import {
+  getFileKind,
+  getKnownMimeType,
+} from '../../core/attachments/fileTypes';
 import type { SignedFile } from '../../core/attachments/signatures';
-import type { FileState } from '../../models/attachments';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import {
+  createMessageFile,
+  type FileState,
+  type MessageFile,
+} from '../../models/attachments';
+import {
+  cancelDownload,
+  downloadFile,
+  selectFileState,
+} from '../../reducers/attachments';
 import { Icon } from '../../styles/Icon';
 import { Text } from '../../styles/Text';
 import { IconButton } from '../IconButton';
 import { ProgressBar } from '../ProgressBar';
 import { FileIcon } from './FileIcon';
-import { getKnownMimeType } from './useMessageFiles';
 import { useRowStatus } from './useRowStatus';
 
 interface RowButtonsProps {
-  fileName: string;
+  accountId: string;
+  file: MessageFile;
   state: FileState | undefined;
   onShowMenu: () => void;
-  onCancel: () => void;
-  onRetry: () => void;
 }
 
-interface AttachmentRowProps extends Omit<RowButtonsProps, 'fileName'> {
+interface AttachmentRowProps {
+  accountId: string;
+  messageId: string;
   document: SignedFile<Attachment>;
   /** Undefined unless the user is selecting files. */
   isSelected: boolean | undefined;
   onPress: () => void;
   onLongPress: () => void;
+  onShowMenu: () => void;
 }
 
 function RowButtons({
-  fileName,
+  accountId,
+  file: { messageId, attachment },
   state,
   onShowMenu,
-  onCancel,
-  onRetry,
 }: RowButtonsProps): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { id, fileName } = attachment;
+
+  const handleRetry = (): void => {
+    // The row itself shows another failure.
+    dispatch(downloadFile(accountId, messageId, attachment)).catch(noop);
+  };
+
+  const handleCancel = (): void => {
+    void dispatch(cancelDownload(accountId, messageId, id));
+  };
+
   return (
     <View className="flex-row pr-1.5">
       {state?.status === 'failed' && (
         <IconButton
           icon="refresh"
           label={t('attachments.row.retry', { fileName })}
-          onPress={onRetry}
+          onPress={handleRetry}
         />
       )}
-      {state?.status === 'loading' ? (
+      {state?.status === 'loading' && (
         <IconButton
           icon="close"
-          color="muted"
           label={t('attachments.row.cancel', { fileName })}
-          onPress={onCancel}
-        />
-      ) : (
-        <IconButton
-          icon="dots-vertical"
-          color="muted"
-          label={t('attachments.fileActions', { fileName })}
-          onPress={onShowMenu}
+          onPress={handleCancel}
         />
       )}
+      <IconButton
+        icon="dots-vertical"
+        color="muted"
+        label={t('attachments.fileActions', { fileName })}
+        onPress={onShowMenu}
+      />
     </View>
   );
 }
 
 export function AttachmentRow({
+  accountId,
+  messageId,
   document,
   isSelected,
   onPress,
   onLongPress,
-  ...buttonProps
+  onShowMenu,
 }: AttachmentRowProps): ReactNode {
   const { t } = useTranslation();
-  const { state } = buttonProps;
+  const file = createMessageFile(messageId, document.file);
+  // Each row selects its own state, so that progress renders no other row.
+  const state = useAppSelector(root => selectFileState(root, accountId, file));
   const { fileName, sizeBytes } = document.file;
   const statusParts = useRowStatus(document, state);
   const mimeType = getKnownMimeType(document.file, state);
@@ -125,7 +153,14 @@ export function AttachmentRow({
           />
         )}
       </Pressable>
-      {!isSelecting && <RowButtons fileName={fileName} {...buttonProps} />}
+      {!isSelecting && (
+        <RowButtons
+          accountId={accountId}
+          file={file}
+          state={state}
+          onShowMenu={onShowMenu}
+        />
+      )}
     </View>
   );
 }

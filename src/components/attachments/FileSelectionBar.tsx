@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { Text } from '../../styles/Text';
@@ -21,17 +22,18 @@ export function FileSelectionBar({
   useBackHandler(onClose);
   return (
     <ListBar closeLabel={t('attachments.selection.end')} onClose={onClose}>
-      <Text weight="bold" className="flex-1">
-        {t('attachments.selection.count', { count: selectedCount })}
-      </Text>
-      <Button
-        size="small"
-        icon="open-in-new"
-        label={t('attachments.openIn')}
-        isDisabled={selectedCount === 0}
-        onPress={onOpenIn}
-        className="max-w-[50%]"
-      />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <Text weight="bold">
+          {t('attachments.selection.count', { count: selectedCount })}
+        </Text>
+        <Button
+          size="small"
+          icon="open-in-new"
+          label={t('attachments.openIn')}
+          isDisabled={selectedCount === 0}
+          onPress={onOpenIn}
+        />
+      </View>
     </ListBar>
   );
 }

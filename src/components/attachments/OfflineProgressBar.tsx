@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAppDispatch } from '../../hooks/useStore';
-import { createMessageFile } from '../../models/attachments';
+import {
+  createMessageFile,
+  type MessageAttachments,
+} from '../../models/attachments';
 import { cancelSaveForOffline } from '../../reducers/attachments';
 import { Text } from '../../styles/Text';
 import { DownloadProgress } from './DownloadProgress';
 import { ListBar } from './ListBar';
-import type { MessageAttachments } from './useMessageFiles';
 
 export function OfflineProgressBar({
   accountId,

@@ -4,17 +4,17 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getKnownMimeType } from '../../core/attachments/fileTypes';
 import { pairSignatures } from '../../core/attachments/signatures';
+import { useAppSelector } from '../../hooks/useStore';
+import type { MessageAttachments } from '../../models/attachments';
+import { selectMessageFiles } from '../../reducers/attachments';
 import { Text } from '../../styles/Text';
 import { Avatar } from '../Avatar';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { FileIcon } from './FileIcon';
-import {
-  getKnownMimeType,
-  type MessageAttachments,
-  useMessageFiles,
-} from './useMessageFiles';
+import { useStoredFileStates } from './useStoredFileStates';
 
 const MAX_ROW_COUNT = 4;
 
@@ -51,7 +51,10 @@ function DocumentRow({ icon, title, warning }: DocumentRowProps): ReactNode {
 /** Shows which documents of a message were opened on this device. */
 export function OpenedDocuments(props: MessageAttachments): ReactNode {
   const { t } = useTranslation();
-  const { fileStates, openedIds } = useMessageFiles(props);
+  useStoredFileStates(props);
+  const { fileStates, openedIds } = useAppSelector(state =>
+    selectMessageFiles(state, props.accountId, props.messageId),
+  );
   const documents = useMemo(
     () => pairSignatures(props.attachments),
     [props.attachments],

@@ -1,30 +1,32 @@
 import { sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 
 import { useFormats } from '../../hooks/useFormats';
-import { useAppDispatch } from '../../hooks/useStore';
-import type { MessageFiles } from '../../models/attachments';
-import { saveForOffline } from '../../reducers/attachments';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { MessageAttachments } from '../../models/attachments';
+import {
+  saveForOffline,
+  selectMissingFiles,
+  selectOfflineStatus,
+} from '../../reducers/attachments';
 import type { MenuItem } from '../sheets/MenuSheet';
 import { showToast } from '../Toast';
 import { useFailureToast } from './useFailureToast';
-import type { MessageAttachments } from './useMessageFiles';
 
 /** "Save for offline"; disabled while it runs and when nothing is left to load. */
-export function useSaveForOfflineAction(
-  { accountId, messageId, attachments }: MessageAttachments,
-  { fileStates, isSavingForOffline }: MessageFiles,
-): MenuItem {
+export function useSaveForOfflineAction(message: MessageAttachments): MenuItem {
+  const { accountId, messageId, attachments } = message;
   const { t } = useTranslation();
   const { formatSize } = useFormats();
   const dispatch = useAppDispatch();
   const showFailure = useFailureToast();
-
-  const missingFiles = attachments.filter(
-    ({ id, sizeBytes }) =>
-      sizeBytes > 0 && fileStates[id] && fileStates[id].status !== 'cached',
+  const status = useAppSelector(state => selectOfflineStatus(state, message));
+  const missingFiles = useAppSelector(
+    state => selectMissingFiles(state, message),
+    shallowEqual,
   );
-  const isComplete = missingFiles.length === 0;
+
   const savedText = t('attachments.offline.saved', {
     count: attachments.length,
   });
@@ -36,8 +38,8 @@ export function useSaveForOfflineAction(
   return {
     icon: 'cloud-download-outline',
     label: t('attachments.offline.save'),
-    subtitle: isComplete ? savedText : remainingText,
-    isDisabled: isComplete || isSavingForOffline,
+    subtitle: status === 'complete' ? savedText : remainingText,
+    isDisabled: status !== 'incomplete',
     onPress: () => {
       dispatch(saveForOffline(accountId, messageId, attachments)).then(
         () => showToast({ text: savedText }),

@@ -42,7 +42,7 @@ export function PageCounter({
       role="button"
       aria-label={t('attachments.pages.counterLabel', { page, pageCount })}
       onPress={handlePress}
-      className="absolute right-6 top-5 min-h-11 justify-center active:opacity-60"
+      className="absolute right-4 top-2.5 min-h-11 justify-center active:opacity-60"
     >
       <View className="rounded-full bg-black px-3.5 py-1.5 opacity-80">
         <Text weight="bold" color="white">

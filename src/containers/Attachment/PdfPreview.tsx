@@ -54,16 +54,18 @@ export function PdfPreview({
     );
   }
   return (
-    <View className="flex-1 bg-inset">
-      <PdfView
-        path={path}
-        password={password}
-        page={page}
-        scale={scale}
-        onLoad={handleLoad}
-        onPageChange={onPageChange}
-        onError={handleError}
-      />
+    <View className="flex-1 bg-inset px-2 pt-2">
+      <View className="w-full max-w-[900px] flex-1 self-center">
+        <PdfView
+          path={path}
+          password={password}
+          page={page}
+          scale={scale}
+          onLoad={handleLoad}
+          onPageChange={onPageChange}
+          onError={handleError}
+        />
+      </View>
       {pageCount !== null && (
         <>
           <PageCounter

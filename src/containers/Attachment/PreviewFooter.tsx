@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,12 +22,13 @@ export function PreviewFooter<Entry>({
   onExport,
 }: PreviewFooterProps<Entry>): ReactNode {
   const { t } = useTranslation();
+  const hasPager = entries.length > 1;
   const entryIndex = entries.indexOf(entry);
   const previous = entries[entryIndex - 1];
   const next = entries[entryIndex + 1];
   return (
-    <View className="bg-surface">
-      {entries.length > 1 && (
+    <View className={clsx('border-line bg-surface', hasPager && 'border-t')}>
+      {hasPager && (
         <View className="w-full max-w-form flex-row items-center self-center px-1.5">
           <IconButton
             icon="chevron-left"

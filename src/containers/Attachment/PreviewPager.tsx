@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useFileExport } from '../../components/attachments/useFileExport';
 import { useFileMenu } from '../../components/attachments/useFileMenu';
@@ -11,10 +10,9 @@ import type { SignedFile } from '../../core/attachments/signatures';
 import { useActiveAccount } from '../../hooks/useActiveAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { type FileSource, getSourceFileName } from '../../models/attachments';
-import { Icon } from '../../styles/Icon';
-import { Text } from '../../styles/Text';
 import { FilePreview } from './FilePreview';
 import { PreviewFooter } from './PreviewFooter';
+import { SignatureNote } from './SignatureNote';
 
 export type PreviewEntry = SignedFile<FileSource>;
 
@@ -23,18 +21,6 @@ interface PreviewPagerProps {
   entries: readonly PreviewEntry[];
   /** The `index` of the entry to show first. */
   initialIndex: number;
-}
-
-function SignatureNote(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <View className="flex-row items-center gap-2 border-t border-line bg-surface px-4 py-1.5">
-      <Icon name="signature-freehand" size={16} color="muted" />
-      <Text size="xs" color="muted" className="flex-1">
-        {t('attachments.signatureNote')}
-      </Text>
-    </View>
-  );
 }
 
 /** Shows one file of a list at a time, with the actions on it. */
@@ -79,7 +65,9 @@ export function PreviewPager({
         )
       }
     >
-      {entry && entry.signatures.length > 0 && <SignatureNote />}
+      {entry && entry.signatures.length > 0 && (
+        <SignatureNote accountId={account.id} signatures={entry.signatures} />
+      )}
       {entry && (
         <FilePreview
           key={entry.index}

@@ -11,7 +11,7 @@ import {
 import { AttachmentHistory } from './attachmentHistory';
 import { AttachmentsPublisher, REMOTE } from './attachmentsPublisher';
 import { type CachedFile, CachedFiles } from './cachedFiles';
-import { CorruptFileError, getFileFailure } from './errors';
+import { CorruptFileError, getFileFailure, isErrorOfOneFile } from './errors';
 import type { SealedFile } from './sealedFile';
 import { TaskGroup } from './taskGroup';
 
@@ -107,7 +107,6 @@ export class AttachmentCache extends AttachmentsPublisher {
     );
   }
 
-  /** Downloads the files in order and stops at the first failure. */
   async saveForOffline(
     messageId: string,
     attachments: readonly Attachment[],
@@ -115,11 +114,9 @@ export class AttachmentCache extends AttachmentsPublisher {
     const task: Task = { type: 'saveAll', messageId };
     this.publishMessage(messageId, { isSavingForOffline: true });
     try {
-      await this.tasks.runTask(task, undefined, async signal => {
-        for (const attachment of attachments) {
-          await this.downloadFile(messageId, attachment, signal);
-        }
-      });
+      await this.tasks.runTask(task, undefined, signal =>
+        this.downloadFiles(messageId, attachments, signal),
+      );
     } finally {
       this.publishMessage(messageId, { isSavingForOffline: false });
     }
@@ -186,6 +183,28 @@ export class AttachmentCache extends AttachmentsPublisher {
 
   close(): Promise<void> {
     return this.tasks.close();
+  }
+
+  /** A failure of one file is thrown last, so that it keeps no other from loading. */
+  private async downloadFiles(
+    messageId: string,
+    attachments: readonly Attachment[],
+    signal: AbortSignal,
+  ): Promise<void> {
+    let fileError: Error | undefined;
+    for (const attachment of attachments) {
+      try {
+        await this.downloadFile(messageId, attachment, signal);
+      } catch (error) {
+        if (!isErrorOfOneFile(error)) {
+          throw error;
+        }
+        fileError ??= error;
+      }
+    }
+    if (fileError) {
+      throw fileError;
+    }
   }
 
   private async removeAllFiles(): Promise<void> {

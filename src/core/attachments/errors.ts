@@ -36,6 +36,13 @@ export class UploadError extends Error {
   }
 }
 
+/** Other downloads can succeed after such an error. */
+export function isErrorOfOneFile(error: unknown): error is Error {
+  return (
+    error instanceof ChecksumError || hasErrorCode(error, 'internal_error')
+  );
+}
+
 export function getFileFailure(error: unknown): FileFailure {
   if (isOfflineError(error)) {
     return 'offline';

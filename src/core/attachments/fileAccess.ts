@@ -53,20 +53,20 @@ export class FileAccess {
     { target, sources }: ExportRequest,
     { signal, onPrepared }: ExportOptions,
   ): Promise<ExportResult> {
+    const { attachments } = this.mailbox;
+    const messageFiles = sources.filter(source => source.type === 'message');
+    const messageId = messageFiles[0]?.messageId;
     const files = await this.writeCopies('share', signal, async writer => {
       const copies: PlainFile[] = [];
       for (const source of sources) {
         copies.push(await writer.writeFile(source, getSourceFileName(source)));
       }
+      if (messageId) {
+        // Recorded now: the system can end this app while the other one is open.
+        await attachments.recordExport(messageId).catch(noop);
+      }
       return copies;
     });
-    const { attachments } = this.mailbox;
-    const messageFiles = sources.filter(source => source.type === 'message');
-    const messageId = messageFiles[0]?.messageId;
-    if (messageId) {
-      // Recorded first: the system can end this app while the other one is open.
-      await attachments.recordExport(messageId).catch(noop);
-    }
     onPrepared();
     const result = await this.openDialog(target, files);
     if (messageId && (result === 'opened' || result === 'saved')) {

@@ -1,6 +1,6 @@
 import { filetypemime } from 'magic-bytes.js';
 
-import type { FileKind } from '../../models/attachments';
+import type { FileKind, FileState } from '../../models/attachments';
 import { splitFileName } from './fileNames';
 
 export const PDF_MIME_TYPE = 'application/pdf';
@@ -95,6 +95,14 @@ export function detectMimeType(
     return declaredType;
   }
   return contentTypes.find(findTypeByMimeType) ?? declaredType;
+}
+
+/** The content is known only once the file is cached. */
+export function getKnownMimeType(
+  file: LabelledFile,
+  state: FileState | undefined,
+): string {
+  return state?.status === 'cached' ? state.mimeType : detectMimeType(file);
 }
 
 export function getFileKind(mimeType: string): FileKind {

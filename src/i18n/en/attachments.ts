@@ -5,7 +5,7 @@ export const attachments = {
   openAllIn: 'Open all in…',
   openWith: 'Open with',
   openWithHint: 'A PDF reader or another viewer',
-  openInWithSignature: 'Open with its signature in…',
+  openInWithSignature: 'Open file and signature in…',
   save: 'Save',
   saveHint: 'An unencrypted copy in Files',
   saved: 'Saved to Files',

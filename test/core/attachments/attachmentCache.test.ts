@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 
-import { NetworkError } from '../../../src/core/api/errors';
+import { ApiError, NetworkError } from '../../../src/core/api/errors';
 import { CHUNK_BYTES } from '../../../src/core/attachments/sealedFile';
 import { CancelledError } from '../../../src/core/state/cancellation';
 import type { MessageFile } from '../../../src/models/attachments';
@@ -110,6 +110,18 @@ describe('saving for offline', () => {
     app.device.network.setConnected(false);
 
     expect(await app.shareFiles(files)).toHaveLength(2);
+  });
+
+  test('loads the remaining files when the server fails on one', async () => {
+    const [first, second] = app.receiveFiles(JUDGMENT, MINUTES);
+    app.server.failRequests(DOWNLOAD_ROUTE, 'internal_error', { times: 1 });
+    const attachments = [first.attachment, second.attachment];
+
+    await expect(
+      app.cache.saveForOffline(first.messageId, attachments),
+    ).rejects.toThrow(ApiError);
+
+    expect(app.getFileState(second)?.status).toBe('cached');
   });
 
   test('starts no further file once it is cancelled', async () => {

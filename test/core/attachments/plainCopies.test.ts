@@ -11,6 +11,7 @@ import {
 } from '../../../src/reducers/incomingFiles';
 import { clearCache } from '../../../src/reducers/settings';
 import type { AppStore } from '../../../src/reducers/store';
+import { spendTimeInBackground } from '../../support/lockSteps';
 import { createFakes, type Fakes } from '../../support/testContext';
 import {
   createUnlockedStore,
@@ -59,9 +60,7 @@ async function shareFile(mailbox = server.lawyer) {
 }
 
 async function returnToAppAfter(durationMs: number) {
-  device.appLifecycle.setState('background');
-  device.clock.suspend(durationMs);
-  device.appLifecycle.setState('active');
+  spendTimeInBackground(device, durationMs);
   await flushPromises();
 }
 

@@ -2,9 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { MINUTE_MS, SECOND_MS } from '../../../src/constants/time';
+import { spendTimeInBackground } from '../../support/lockSteps';
 import { flushUpdates } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 import { createFakes, type Fakes } from '../../support/testContext';
-import { openMessageWithFiles, pressButton } from './messageScreen';
+import { openMessageWithFiles } from './messageScreen';
 
 const DOWNLOAD_ROUTE = 'GET /attachments/:id';
 const JUDGMENT = { fileName: 'Urteil.pdf', content: '%PDF-1.7' };
@@ -149,11 +151,9 @@ describe('"Open in…"', () => {
     await chooseFileAction('Open in…');
     await pressButton('Continue');
 
-    await flushUpdates(() => {
-      fakes.device.appLifecycle.setState('background');
-      fakes.device.clock.suspend(6 * MINUTE_MS);
-      fakes.device.appLifecycle.setState('active');
-    });
+    await flushUpdates(() =>
+      spendTimeInBackground(fakes.device, 6 * MINUTE_MS),
+    );
     await flushUpdates(releaseDownload);
 
     expect(getSharedNames(fakes)).toEqual([]);

@@ -2,10 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../../src/constants/time';
 import type { FileFixture } from '../../fakes/fileFixture';
+import { spendTimeInBackground } from '../../support/lockSteps';
 import { enterPin, flushUpdates } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 import type { Fakes } from '../../support/testContext';
 import { APP_PIN } from '../../support/testStore';
-import { openMessageWithFiles, pressButton } from './messageScreen';
+import { openMessageWithFiles } from './messageScreen';
 
 const JUDGMENT = { fileName: 'Urteil.pdf', content: '%PDF Urteil' };
 const MINUTES = { fileName: 'Protokoll.pdf', content: '%PDF Protokoll' };
@@ -80,11 +82,7 @@ describe('a PDF', () => {
   test('has no plain copy while locked, and returns at the same page', async () => {
     await flushUpdates(() => getPdfProps().onPageChange(5));
 
-    await flushUpdates(() => {
-      device.appLifecycle.setState('background');
-      device.clock.suspend(6 * MINUTE_MS);
-      device.appLifecycle.setState('active');
-    });
+    await flushUpdates(() => spendTimeInBackground(device, 6 * MINUTE_MS));
     expect(getPlainTexts()).toEqual([]);
 
     await enterPin(APP_PIN);
@@ -164,4 +162,18 @@ test('a file that is not available offline opens when the connection returns', a
   await flushUpdates(() => device.network.setConnected(true));
 
   expect(device.pdfView.isMounted()).toBe(true);
+});
+
+test('a previewed document can later leave offline together with its signature', async () => {
+  await openPreview(JUDGMENT, {
+    fileName: 'Urteil.pdf.p7s',
+    content: 'signature',
+  });
+  await flushUpdates(() => device.network.setConnected(false));
+
+  await pressButton('More actions for this file');
+  await pressButton(/^Open file and signature in…/);
+  await pressButton('Continue');
+
+  expect(device.sharing.sharedFiles).toHaveLength(2);
 });

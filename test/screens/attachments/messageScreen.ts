@@ -1,14 +1,9 @@
 import type { AckState } from '@siegelpost/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FileFixture } from '../../fakes/fileFixture';
-import { flushUpdates, renderUnlockedApp } from '../../support/renderApp';
+import { renderUnlockedApp } from '../../support/renderApp';
+import { pressButton } from '../../support/screenSteps';
 import { createFakes, type Fakes } from '../../support/testContext';
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushUpdates();
-}
 
 /** Starts the app and opens a message that has `files`, none of them cached. */
 export async function openMessageWithFiles(
