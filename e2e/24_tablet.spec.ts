@@ -65,3 +65,33 @@ test('the folder rail opens subfolders, and new mail appears in view', async ({
   await mail.getButton('Refresh').click();
   await expect(mail.getRow('Urteil')).toBeInViewport({ ratio: 0.9 });
 });
+
+test('a scrolled list that is emptied and then resized shows new mail', async ({
+  page,
+  app,
+  mail,
+  court,
+  lawyer,
+}) => {
+  await court.sendManyMails(lawyer, 30, index => ({
+    subject: `Akte ${index}`,
+  }));
+  await app.start();
+  await mail.getRow('Akte 28').hover();
+  await page.mouse.wheel(0, 2_000);
+  await mail.openMessage('Akte 3');
+  await mail.getButton('Select messages').click();
+  await mail.getButton('Select all').click();
+  await expect(
+    page.getByRole('checkbox', { name: 'Akte 3,' }),
+  ).toBeInViewport();
+  await mail.getButton('Move to Trash').first().click();
+  await mail.getHeading('No messages in this folder').waitFor();
+  await page.setViewportSize(SPLIT_SCREEN);
+  await mail.getButton('Back').waitFor();
+
+  await court.sendMail([lawyer], { subject: 'Urteil' });
+  await mail.getButton('Refresh').click();
+
+  await expect(mail.getRow('Urteil')).toBeInViewport();
+});

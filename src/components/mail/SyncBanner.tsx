@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useActiveMail } from '../../hooks/useActiveMail';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useQueueFailure } from '../../hooks/useQueueFailure';
 import { isAnswer, type PendingAction } from '../../models/pendingAction';
@@ -37,18 +39,18 @@ export function SyncBanner(): ReactNode {
   const navigation = useAppNavigation();
   const failure = useQueueFailure();
   const actions = useActiveMail(mail => mail.pendingActions);
+  const title = failure && t(`queue.failures.${failure}.title`);
+  useAnnouncement(useIsFocused() ? title : null);
   if (!failure) {
     return null;
   }
   const { tone, icon } = FAILURE_STYLES[failure];
   const { background, color } = TONES[tone];
-  const title = t(`queue.failures.${failure}.title`);
   const summary = getQueueSummary(actions, t);
   return (
     <Pressable
       role="button"
       aria-label={`${title}, ${summary}`}
-      aria-live="polite"
       onPress={() => navigation.navigate('PendingActions')}
       className={clsx(
         'min-h-11 flex-row items-center gap-2 py-1.5 pl-4 pr-3 active:opacity-60',

@@ -37,7 +37,7 @@ function matchesTerms(message: MailMessage, terms: string[]): boolean {
   return terms.every(term => key.includes(term));
 }
 
-/** A query without letters or digits, such as "§", is searched as it is. */
+/** A query without letters or digits, such as "§" or "", is a single term. */
 function parseQuery(query: string): string[] {
   const text = foldText(query.trim());
   return (text.match(QUERY_TERM) ?? [text]).map(removeWhitespace);

@@ -14,12 +14,12 @@ export const messages: typeof english = {
   },
   search: {
     open: 'Postfach durchsuchen',
-    title: 'Suche',
+    title: 'Suche in allen Ordnern',
     field: 'Absender, Betreff oder Az.',
   },
   selection: {
     start: 'Nachrichten auswählen',
-    count: '{{count}} ausgewählt',
+    count: '{{count, number}} ausgewählt',
     all: 'Alle wählen',
     none: 'Keine wählen',
   },
@@ -40,10 +40,6 @@ export const messages: typeof english = {
       title: 'Keine offenen Empfangsbekenntnisse',
       text: 'Neue Anforderungen aus allen Ordnern erscheinen hier.',
     },
-    searchPrompt: {
-      title: 'Alle Ordner durchsuchen',
-      text: 'Finden Sie Nachrichten nach Absender, Empfänger, Betreff oder Aktenzeichen, auch offline.',
-    },
     searchResults: {
       title: 'Keine Nachrichten gefunden',
       text: 'Prüfen Sie die Schreibweise oder verwenden Sie weniger Wörter. Nachrichtentexte und Anhänge werden nicht durchsucht.',
@@ -53,7 +49,7 @@ export const messages: typeof english = {
     unread: 'Ungelesen',
     to: 'An {{names}}',
     attachments_one: '1 Anhang',
-    attachments_other: '{{count}} Anhänge',
+    attachments_other: '{{count, number}} Anhänge',
   },
   actions: {
     reply: 'Antworten',
@@ -70,20 +66,21 @@ export const messages: typeof english = {
   },
   move: {
     title_one: 'Nachricht verschieben',
-    title_other: '{{count}} Nachrichten verschieben',
+    title_other: '{{count, number}} Nachrichten verschieben',
     filter: 'Ordner suchen',
     currentFolder: 'Aktueller Ordner',
     noMatch: 'Kein Ordner hat einen ähnlichen Namen.',
     moreFolders_one: '1 weiterer Ordner. Geben Sie seinen Namen ein.',
-    moreFolders_other: '{{count}} weitere Ordner. Geben Sie einen Namen ein.',
+    moreFolders_other:
+      '{{count, number}} weitere Ordner. Geben Sie einen Namen ein.',
   },
   moved_one: 'Nach „{{folderName}}“ verschoben',
-  moved_other: '{{count}} Nachrichten nach „{{folderName}}“ verschoben',
+  moved_other: '{{count, number}} Nachrichten nach „{{folderName}}“ verschoben',
   undo: 'Rückgängig',
   deletion: {
     offline: 'Zum endgültigen Löschen ist eine Verbindung nötig',
     title_one: 'Nachricht endgültig löschen?',
-    title_other: '{{count}} Nachrichten endgültig löschen?',
+    title_other: '{{count, number}} Nachrichten endgültig löschen?',
     text_one:
       '„{{subject}}“ wird mit Anhängen und Übermittlungsprotokoll aus diesem Postfach gelöscht. Das lässt sich nicht rückgängig machen.',
     text_other:
@@ -91,10 +88,10 @@ export const messages: typeof english = {
     unanswered_one:
       'Ein Absender wartet noch auf Ihr Empfangsbekenntnis. Nach dem Löschen können Sie es nicht mehr abgeben.',
     unanswered_other:
-      'Die Absender warten noch auf {{count}} Empfangsbekenntnisse. Nach dem Löschen können Sie diese nicht mehr abgeben.',
+      'Die Absender warten noch auf {{count, number}} Empfangsbekenntnisse. Nach dem Löschen können Sie diese nicht mehr abgeben.',
     confirm: 'Endgültig löschen',
     done_one: 'Nachricht gelöscht',
-    done_other: '{{count}} Nachrichten gelöscht',
+    done_other: '{{count, number}} Nachrichten gelöscht',
   },
   detail: {
     title: 'Nachricht',

@@ -4,11 +4,11 @@ export const queue: typeof english = {
   title: 'Wartende Aktionen',
   showingSavedMail: 'Gespeicherter Stand',
   actionsWaiting_one: '1 Aktion wartet',
-  actionsWaiting_other: '{{count}} Aktionen warten',
+  actionsWaiting_other: '{{count, number}} Aktionen warten',
   answersNotSent_one: '1 eEB nicht gesendet',
-  answersNotSent_other: '{{count}} eEB nicht gesendet',
+  answersNotSent_other: '{{count, number}} eEB nicht gesendet',
   answersAndMore_one: '{{answers}}, 1 weitere Aktion',
-  answersAndMore_other: '{{answers}}, {{count}} weitere Aktionen',
+  answersAndMore_other: '{{answers}}, {{count, number}} weitere Aktionen',
   notLoaded: 'Ihre Nachrichten konnten nicht geladen werden',
   failures: {
     offline: {
@@ -61,7 +61,7 @@ export const queue: typeof english = {
     'Antworten und Änderungen warten hier, bis sie den Server erreicht haben.',
   notices: {
     summary_one: '1 Aktion wurde nicht ausgeführt',
-    summary_other: '{{count}} Aktionen wurden nicht ausgeführt',
+    summary_other: '{{count, number}} Aktionen wurden nicht ausgeführt',
     titles: {
       move: 'Nachricht nicht verschoben',
       trash: 'Nachricht nicht in den Papierkorb verschoben',

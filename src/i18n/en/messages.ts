@@ -12,12 +12,12 @@ export const messages = {
   },
   search: {
     open: 'Search mailbox',
-    title: 'Search',
+    title: 'Search all folders',
     field: 'Sender, subject or reference',
   },
   selection: {
     start: 'Select messages',
-    count: '{{count}} selected',
+    count: '{{count, number}} selected',
     all: 'Select all',
     none: 'Select none',
   },
@@ -38,10 +38,6 @@ export const messages = {
       title: 'No receipts to answer',
       text: 'New requests from every folder appear here.',
     },
-    searchPrompt: {
-      title: 'Search all folders',
-      text: 'Find mail by sender, recipient, subject or file reference, also offline.',
-    },
     searchResults: {
       title: 'No messages found',
       text: 'Check the spelling or use fewer words. Message texts and attachments are not searched.',
@@ -51,7 +47,7 @@ export const messages = {
     unread: 'Unread',
     to: 'To {{names}}',
     attachments_one: '1 attachment',
-    attachments_other: '{{count}} attachments',
+    attachments_other: '{{count, number}} attachments',
   },
   actions: {
     reply: 'Reply',
@@ -68,20 +64,21 @@ export const messages = {
   },
   move: {
     title_one: 'Move message',
-    title_other: 'Move {{count}} messages',
+    title_other: 'Move {{count, number}} messages',
     filter: 'Find a folder',
     currentFolder: 'Current folder',
     noMatch: 'No folder has a name like this.',
     moreFolders_one: '1 more folder. Type its name to find it.',
-    moreFolders_other: '{{count}} more folders. Type a name to find one.',
+    moreFolders_other:
+      '{{count, number}} more folders. Type a name to find one.',
   },
   moved_one: 'Moved to {{folderName}}',
-  moved_other: '{{count}} messages moved to {{folderName}}',
+  moved_other: '{{count, number}} messages moved to {{folderName}}',
   undo: 'Undo',
   deletion: {
     offline: 'Deleting permanently requires a connection',
     title_one: 'Delete this message permanently?',
-    title_other: 'Delete {{count}} messages permanently?',
+    title_other: 'Delete {{count, number}} messages permanently?',
     text_one:
       '“{{subject}}” is deleted from this mailbox with its attachments and delivery report. This cannot be undone.',
     text_other:
@@ -89,10 +86,10 @@ export const messages = {
     unanswered_one:
       'A sender is still waiting for your answer to a receipt. After deleting, you can no longer answer it.',
     unanswered_other:
-      'Senders are still waiting for your answer to {{count}} receipts. After deleting, you can no longer answer them.',
+      'Senders are still waiting for your answer to {{count, number}} receipts. After deleting, you can no longer answer them.',
     confirm: 'Delete permanently',
     done_one: 'Message deleted',
-    done_other: '{{count}} messages deleted',
+    done_other: '{{count, number}} messages deleted',
   },
   detail: {
     title: 'Message',

@@ -2,11 +2,11 @@ export const queue = {
   title: 'Waiting actions',
   showingSavedMail: 'Showing saved mail',
   actionsWaiting_one: '1 action waiting',
-  actionsWaiting_other: '{{count}} actions waiting',
+  actionsWaiting_other: '{{count, number}} actions waiting',
   answersNotSent_one: '1 receipt answer not sent',
-  answersNotSent_other: '{{count}} receipt answers not sent',
+  answersNotSent_other: '{{count, number}} receipt answers not sent',
   answersAndMore_one: '{{answers}}, 1 more action',
-  answersAndMore_other: '{{answers}}, {{count}} more actions',
+  answersAndMore_other: '{{answers}}, {{count, number}} more actions',
   notLoaded: 'Your mail could not be loaded',
   failures: {
     offline: {
@@ -58,7 +58,7 @@ export const queue = {
   emptyText: 'Answers and changes wait here until the server has them.',
   notices: {
     summary_one: '1 action was not carried out',
-    summary_other: '{{count}} actions were not carried out',
+    summary_other: '{{count, number}} actions were not carried out',
     titles: {
       move: 'Message not moved',
       trash: 'Message not moved to Trash',

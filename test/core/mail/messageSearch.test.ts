@@ -72,6 +72,11 @@ test('finds an outgoing message by any recipient', async () => {
   expect(await runSearch([message], 'notariat')).toEqual([message]);
 });
 
+test('lists every message for an empty query', async () => {
+  const message = createMessage();
+  expect(await runSearch([message], '')).toEqual([message]);
+});
+
 test('does not join the numbers of two fields', async () => {
   const message = createMessage({ ownReference: '47', otherReference: '11' });
   expect(await runSearch([message], '4711')).toEqual([]);

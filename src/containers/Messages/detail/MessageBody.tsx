@@ -1,6 +1,6 @@
 import type { Attachment } from '@siegelpost/contract';
 import { debounce } from 'es-toolkit';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -91,11 +91,16 @@ export function MessageBody({ message }: { message: MailMessage }): ReactNode {
   );
   useEffect(() => () => saveScrollOffset.cancel(), [saveScrollOffset]);
 
-  useEffect(() => {
-    if (content) {
+  const markRead = useEffectEvent(() => {
+    if (!message.read) {
       dispatch(markMessagesRead(accountId, [messageId], true)).catch(showError);
     }
-  }, [accountId, content, dispatch, messageId, showError]);
+  });
+  useEffect(() => {
+    if (content) {
+      markRead();
+    }
+  }, [content]);
 
   return (
     <AttachmentList

@@ -11,12 +11,11 @@ import { useQueueFailure } from '../../../hooks/useQueueFailure';
 import type { IconName } from '../../../styles/Icon';
 import type { ListKind } from './useListedMessages';
 
-const EMPTY_ICONS: Record<ListKind, IconName> = {
+const EMPTY_ICONS: Record<Exclude<ListKind, 'searching'>, IconName> = {
   all: 'email-outline',
   unread: 'email-open-outline',
   receiptRequested: 'check',
   openReceipts: 'check',
-  searchPrompt: 'magnify',
   searchResults: 'magnify',
 };
 
@@ -30,6 +29,9 @@ interface ListFooterProps {
 function ListStatus({ kind, isEmpty, isComplete }: ListFooterProps): ReactNode {
   const { t } = useTranslation();
   const failure = useQueueFailure();
+  if (kind === 'searching') {
+    return <ListSkeleton rowCount={2} />;
+  }
   if (isComplete) {
     return (
       isEmpty && (

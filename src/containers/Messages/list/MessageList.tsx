@@ -2,6 +2,7 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { getLegalDay } from '@siegelpost/contract';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { findFolderName } from '../../../components/mail/folderLabels';
 import { getDayPosition } from '../../../core/mail/dayGroups';
@@ -20,6 +21,9 @@ import { MessageListItem } from './MessageListItem';
 import type { ListedMessages } from './useListedMessages';
 import { useScrollRestoration } from './useScrollRestoration';
 
+/** A jump or a new search result renders all rows within it in one task. */
+const DRAW_DISTANCE = 150;
+
 interface MessageListProps {
   list: ListedMessages;
   /** Null outside multi-select mode. */
@@ -34,7 +38,7 @@ export function MessageList({ list, checkedIds }: MessageListProps): ReactNode {
   const { messages, spansFolders } = list;
   const { t } = useTranslation();
   const getActions = useMessageActions();
-  const scrollProps = useScrollRestoration(list.key);
+  const scrollProps = useScrollRestoration(list.key, messages.length);
   const { isRefreshing, startRefresh } = useMailboxRefresh();
   const today = getLegalDay(useServerTime());
   const isQueueBlocked = useQueueFailure() !== null;
@@ -73,10 +77,11 @@ export function MessageList({ list, checkedIds }: MessageListProps): ReactNode {
       data={messages}
       renderItem={renderItem}
       keyExtractor={getMessageId}
+      drawDistance={DRAW_DISTANCE}
       refreshing={isRefreshing}
       onRefresh={startRefresh}
       onScroll={() => setSwipedId(null)}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={ListWarnings}
       ListFooterComponent={

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
@@ -94,6 +94,11 @@ export function MessageRow({
     isOpen && t('folders.selected'),
   ]).join(', ');
 
+  const handlePress = (): void => {
+    Keyboard.dismiss();
+    dispatch(isSelecting ? messageCheckToggled(id) : messageOpened(id));
+  };
+
   return (
     <Pressable
       role={isSelecting ? 'checkbox' : 'button'}
@@ -107,9 +112,7 @@ export function MessageRow({
         actions.find(each => each.label === nativeEvent.actionName)?.onPress()
       }
       disabled={isSwiped}
-      onPress={() =>
-        dispatch(isSelecting ? messageCheckToggled(id) : messageOpened(id))
-      }
+      onPress={handlePress}
       onLongPress={() => dispatch(messageCheckToggled(id))}
       className={clsx(
         'flex-row gap-3 px-4 py-3 active:bg-inset',

@@ -13,7 +13,7 @@ const NO_MESSAGES: readonly MailMessage[] = [];
 
 /** A filter stands for the selected folder under that filter. */
 export type ListKind =
-  MessageFilter | 'openReceipts' | 'searchPrompt' | 'searchResults';
+  MessageFilter | 'openReceipts' | 'searching' | 'searchResults';
 
 export interface ListedMessages {
   kind: ListKind;
@@ -51,17 +51,17 @@ export function useListedMessages(): ListedMessages {
   const listType = useAppSelector(state => state.selection.list.type);
   const query = useAppSelector(state => state.selection.searchQuery?.trim());
   const folderMessages = useFolderMessages();
-  const matches = useMessageSearch(query ?? '');
+  const matches = useMessageSearch(query);
   const openReceipts = useActiveMail(mail => mail.messages.openReceipts);
   const isComplete = useActiveMail(isMailboxComplete);
 
   if (query !== undefined) {
     return {
-      kind: matches ? 'searchResults' : 'searchPrompt',
+      kind: matches ? 'searchResults' : 'searching',
       key: `search/${query}`,
-      messages: matches ?? NO_MESSAGES,
+      messages: matches ?? folderMessages.messages,
       spansFolders: true,
-      isComplete: !matches || isComplete,
+      isComplete,
     };
   }
   if (listType === 'openReceipts') {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 
 import { searchMessages } from '../../../core/mail/messageSearch';
 import { useActiveMail } from '../../../hooks/useActiveMail';
@@ -8,12 +8,18 @@ import type { MailMessage } from '../../../models/mail';
 
 /**
  * Returns the last finished result, so that rows stay while the user types.
- * Null for an empty `query`, and until the first search finishes.
+ * Null without a `query`, and until the first search finishes.
  */
-export function useMessageSearch(query: string): MailMessage[] | null {
+export function useMessageSearch(
+  query: string | undefined,
+): MailMessage[] | null {
   const { clock } = useServices();
   const showError = useErrorToast();
-  const index = useActiveMail(mail => (query === '' ? null : mail.messages));
+  // Keeps the search out of the task that handles the keystroke.
+  const deferredQuery = useDeferredValue(query ?? '');
+  const index = useActiveMail(mail =>
+    query === undefined ? null : mail.messages,
+  );
   const [matches, setMatches] = useState<MailMessage[] | null>(null);
   if (!index && matches) {
     setMatches(null);
@@ -24,12 +30,12 @@ export function useMessageSearch(query: string): MailMessage[] | null {
       return undefined;
     }
     const controller = new AbortController();
-    searchMessages(index, query, { clock, signal: controller.signal }).then(
-      setMatches,
-      showError,
-    );
+    searchMessages(index, deferredQuery, {
+      clock,
+      signal: controller.signal,
+    }).then(setMatches, showError);
     return () => controller.abort();
-  }, [clock, index, query, showError]);
+  }, [clock, deferredQuery, index, showError]);
 
   return matches;
 }

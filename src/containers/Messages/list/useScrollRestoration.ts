@@ -16,7 +16,10 @@ type ScrollProps = Partial<FlashListProps<MailMessage>> & {
  * List props that restore the scroll position when a layout change remounts
  * the list, and return to the top when `listKey` changes.
  */
-export function useScrollRestoration(listKey: string): ScrollProps {
+export function useScrollRestoration(
+  listKey: string,
+  rowCount: number,
+): ScrollProps {
   const dispatch = useAppDispatch();
   const listRef = useRef<FlashListRef<MailMessage>>(null);
   const previousKeyRef = useRef(listKey);
@@ -26,6 +29,7 @@ export function useScrollRestoration(listKey: string): ScrollProps {
   const isAtTop = useAppSelector(
     state => state.selection.firstVisibleRowIndex === 0,
   );
+  const lastIndex = Math.max(0, rowCount - 1);
 
   useEffect(() => {
     if (previousKeyRef.current !== listKey) {
@@ -36,7 +40,8 @@ export function useScrollRestoration(listKey: string): ScrollProps {
 
   return {
     ref: listRef,
-    initialScrollIndex: initialIndex > 0 ? initialIndex : undefined,
+    initialScrollIndex:
+      initialIndex > 0 ? Math.min(initialIndex, lastIndex) : undefined,
     // Anchored at the top, new mail would arrive above the visible rows.
     maintainVisibleContentPosition: { disabled: isAtTop },
     viewabilityConfig: VIEWABILITY_CONFIG,
