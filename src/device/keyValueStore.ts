@@ -7,5 +7,6 @@ export interface KeyValueStore {
   getMany(keys: string[]): Promise<Record<string, string | null>>;
   /** One transaction: writes all entries or none. */
   setMany(entries: Record<string, string>): Promise<void>;
+  /** Atomic for up to 900 keys. */
   removeMany(keys: string[]): Promise<void>;
 }

@@ -106,8 +106,8 @@ export class MailSync extends SnapshotPublisher<MailState> {
 
   clearCache(): Promise<void> {
     return this.loop.interrupt(async () => {
-      await this.store.resetCache({ lastSyncAt: null });
       await this.contents.clearCache();
+      await this.store.resetCache({ lastSyncAt: null });
     });
   }
 

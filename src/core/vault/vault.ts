@@ -1,4 +1,4 @@
-import { chunk, noop, range, sumBy } from 'es-toolkit';
+import { chunk, noop, partition, range, sumBy } from 'es-toolkit';
 
 import type { Services } from '../../device/services';
 import { CancelledError } from '../state/cancellation';
@@ -184,17 +184,20 @@ export class Vault {
     rowKeys: Set<string>,
   ): Promise<void> {
     const { keyValueStore } = this.services;
-    const writtenKeys = Object.keys(rows);
-    if (writtenKeys.length === 0) {
-      return;
+    const [deletedKeys, storedKeys] = partition(
+      Object.keys(rows),
+      key => rows[key] === TOMBSTONE,
+    );
+    if (storedKeys.length > 0) {
+      await keyValueStore.setMany(rows);
     }
-    await keyValueStore.setMany(rows);
-    const deletedKeys = writtenKeys.filter(key => rows[key] === TOMBSTONE);
-    writtenKeys.forEach(key => rowKeys.add(key));
-    deletedKeys.forEach(key => rowKeys.delete(key));
     if (deletedKeys.length > 0) {
-      // The transaction is committed; a remaining tombstone reads as absent.
-      await keyValueStore.removeMany(deletedKeys).catch(noop);
+      // After `setMany` the transaction is committed: tombstones read as absent.
+      // Without it nothing is written, so deleting works on a full disk.
+      const removal = keyValueStore.removeMany(deletedKeys);
+      await (storedKeys.length > 0 ? removal.catch(noop) : removal);
     }
+    storedKeys.forEach(key => rowKeys.add(key));
+    deletedKeys.forEach(key => rowKeys.delete(key));
   }
 }

@@ -129,7 +129,16 @@ describe('on a full disk', () => {
     expect(fixture.getItem().draft.body).toBe('Frist');
   });
 
+  test('the draft can still be discarded', async () => {
+    await fixture.outbox.drafts.discardDraft(fixture.draftId);
+
+    await fixture.restartApp();
+    expect(fixture.findItem()).toBeUndefined();
+  });
+
   test('a discard that fails does not look done', async () => {
+    fixture.device.disk.isFailing = true;
+
     await expect(
       fixture.outbox.drafts.discardDraft(fixture.draftId),
     ).rejects.toThrow(StorageError);

@@ -52,6 +52,16 @@ test('a write and a deletion take effect together across a crash', async () => {
   ]);
 });
 
+test('a record can be deleted on a full disk', async () => {
+  const { device, rows, vault } = createVault();
+  await vault.write({ draft: LARGE_RECORD });
+  device.disk.isFull = true;
+
+  await vault.write({ draft: null });
+
+  expect(rows.size).toBe(0);
+});
+
 test('a row copied to another key does not open', async () => {
   const { rows, vault } = createVault();
   await vault.write({ first: { value: 1 }, second: { value: 2 } });
