@@ -4,6 +4,7 @@ import { mapKeys } from 'es-toolkit';
 import { waitUnlessCancelled } from '../../../src/core/state/cancellation';
 import type { Clock } from '../../../src/device/clock';
 import type { FileTransfer } from '../../../src/device/fileTransfer';
+import { registerRetryTimer } from '../../support/waiting';
 import type { RawRequest, ServerResponse } from '../server/httpMessages';
 import { nodeEncoding } from './nodeCryptography';
 
@@ -44,7 +45,10 @@ export function createHttpAdapter(
             const data = nodeEncoding.decodeUtf8(body);
             resolve({ status, statusText: '', headers, data, config });
           },
-          () => rejectWithCode(AxiosError.ERR_NETWORK),
+          () => {
+            registerRetryTimer();
+            rejectWithCode(AxiosError.ERR_NETWORK);
+          },
         )
         .finally(() => {
           cancelTimeout();
