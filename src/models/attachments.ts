@@ -22,9 +22,6 @@ export interface IncomingBatch {
 export interface UploadProgress {
   sentBytes: number;
   totalBytes: number;
-  /** Zero-based, among the files that need an upload. */
-  fileIndex: number;
-  fileCount: number;
 }
 
 export type FileKind =
@@ -95,8 +92,6 @@ export interface MessageFiles {
 
 export interface FileExport {
   messageId: string;
-  /** Milliseconds since the epoch. */
-  exportedAt: number;
 }
 
 export interface AttachmentsState {

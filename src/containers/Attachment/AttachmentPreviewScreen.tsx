@@ -30,8 +30,10 @@ function MessagePreview({
     dispatch(loadMessageContent(account.id, messageId)).then(
       content => setAttachments(content.attachments),
       (error: unknown) => {
-        showError(error);
-        navigation.goBack();
+        if (navigation.isFocused()) {
+          showError(error);
+          navigation.goBack();
+        }
       },
     );
   }, [dispatch, navigation, showError, account.id, messageId]);

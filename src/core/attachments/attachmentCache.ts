@@ -157,8 +157,7 @@ export class AttachmentCache extends AttachmentsPublisher {
   }
 
   recordExport(messageId: string): Promise<void> {
-    const exportedAt = this.context.serverClock.getTime();
-    const lastExport = { messageId, exportedAt };
+    const lastExport = { messageId };
     this.publish({ lastExport });
     return this.history.saveLastExport(lastExport);
   }

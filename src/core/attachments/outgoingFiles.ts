@@ -85,10 +85,10 @@ export class OutgoingFiles {
     attachments: readonly DraftAttachment[],
     { signal, onProgress }: UploadOptions,
   ): Promise<SendRequest['attachments']> {
-    const localFiles = getLocalFiles(attachments);
-    const fileCount = localFiles.length;
-    const totalBytes = sumBy(localFiles, file => file.sizeBytes);
-    let fileIndex = 0;
+    const totalBytes = sumBy(
+      getLocalFiles(attachments),
+      file => file.sizeBytes,
+    );
     let completedBytes = 0;
 
     const uploadFile = async (file: DraftAttachment): Promise<string> => {
@@ -96,7 +96,7 @@ export class OutgoingFiles {
         signal,
         onProgress: fileBytes => {
           const sentBytes = completedBytes + fileBytes;
-          onProgress({ sentBytes, totalBytes, fileIndex, fileCount });
+          onProgress({ sentBytes, totalBytes });
         },
       })
         .run()
@@ -104,7 +104,6 @@ export class OutgoingFiles {
           const isCancelled = error instanceof CancelledError;
           throw isCancelled ? error : new UploadError(file, error);
         });
-      fileIndex++;
       completedBytes += file.sizeBytes;
       return uploadId;
     };

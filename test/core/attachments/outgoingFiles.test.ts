@@ -121,11 +121,7 @@ describe('uploading', () => {
 
     const sentChunks = progress.map(({ sentBytes }) => sentBytes / CHUNK_BYTES);
     expect(sentChunks).toEqual([0, 1, 1, 2, 3]);
-    expect(progress.at(-1)).toMatchObject({
-      totalBytes: 3 * CHUNK_BYTES,
-      fileIndex: 1,
-      fileCount: 2,
-    });
+    expect(progress.at(-1)?.totalBytes).toBe(3 * CHUNK_BYTES);
   });
 
   test('resumes at the last stored part after a cancel and a restart', async () => {
