@@ -159,6 +159,26 @@ describe('login', () => {
 });
 
 describe('a session', () => {
+  test('is not confused with others that are loaded in the same batch', async () => {
+    const first = await backend.createMailbox();
+    const second = await backend.createMailbox();
+
+    const responses = await Promise.all(
+      [second.token, 'unknown', first.token].map(token =>
+        backend.app.inject({
+          url: '/folders',
+          headers: { authorization: `Bearer ${token}` },
+        }),
+      ),
+    );
+
+    expect(responses.map(response => response.json())).toMatchObject([
+      await second.listFolders(),
+      { code: 'unauthorized' },
+      await first.listFolders(),
+    ]);
+  });
+
   test('is valid after 29 minutes', async () => {
     const mailbox = await backend.createMailbox();
     backend.clock.advance(29 * MINUTE_MS);

@@ -1,13 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 
-import {
-  assertValidCertificate,
-  type CertificateValidity,
-} from '../certificates/certificateStatus';
-import { type FeedPosition, formatCursor } from '../changes/cursor';
+import { assertValidCertificate } from '../certificates/certificateStatus';
+import { formatCursor } from '../changes/cursor';
 import type { ServerContext } from '../context';
 import { hashSecret } from '../encryption/secrets';
 import { ApiError } from '../http/apiError';
+import { SessionLoader } from './sessionLoader';
 
 interface RequestSession {
   mailboxId: number;
@@ -23,22 +21,9 @@ declare module 'fastify' {
   }
 }
 
-type SessionRow = CertificateValidity & FeedPosition & { mailbox_id: number };
-
-/** Prepared: every request runs it, and planning takes most of its time. */
-const SESSION_QUERY = {
-  name: 'find_session',
-  text: `
-    select mailbox_id, change_number, nonce,
-      authority_key_id, not_before, not_after, revoked_at
-    from sessions
-    join certificates on certificates.id = sessions.certificate_id
-    join change_feeds using (mailbox_id)
-    where token_hash = $1 and expires_at > $2`,
-};
-
 async function authenticateRequest(
   context: ServerContext,
+  loader: SessionLoader,
   authorization: string = '',
 ): Promise<RequestSession> {
   const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
@@ -46,11 +31,7 @@ async function authenticateRequest(
     throw new ApiError('unauthorized', 'Expected Authorization: Bearer TOKEN');
   }
   const tokenHash = hashSecret(token);
-  const { rows } = await context.pool.query<SessionRow>({
-    ...SESSION_QUERY,
-    values: [tokenHash, context.getCurrentTime()],
-  });
-  const [row] = rows;
+  const row = await loader.findSession(tokenHash);
   if (!row) {
     throw new ApiError('unauthorized', 'The session is unknown or expired');
   }
@@ -67,11 +48,12 @@ export function requireSession(
   app: FastifyInstance,
   context: ServerContext,
 ): void {
+  const loader = new SessionLoader(context);
   app.decorateRequest('session');
   // preParsing runs after the rate limit and before the body is read.
   app.addHook('preParsing', async request => {
     const { authorization } = request.headers;
-    request.session = await authenticateRequest(context, authorization);
+    request.session = await authenticateRequest(context, loader, authorization);
   });
   app.addHook('onRoute', route => {
     route.schema = { ...route.schema, security: [{ session: [] }] };

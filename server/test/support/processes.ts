@@ -108,7 +108,7 @@ export class ProcessRunner {
   }
 
   private spawnScript(args: string[], environment?: Environment) {
-    return spawn(process.execPath, ['--import', 'tsx', ...args], {
+    return spawn(process.execPath, ['--require', 'tsx/cjs', ...args], {
       env: { ...process.env, ...this.environment, ...environment },
     });
   }
