@@ -6,11 +6,15 @@ import { EnrolmentError } from './enrolmentError';
 
 const { asn1, md, pem, pkcs12, pki, util } = forge;
 
-/** A PFX is a sequence of version, content and an optional MAC. */
-const MAC_FIELD_INDEX = 2;
+type FieldPair = [forge.asn1.Asn1, forge.asn1.Asn1];
 
 function getFields(sequence: forge.asn1.Asn1): forge.asn1.Asn1[] {
   return Array.isArray(sequence.value) ? sequence.value : [];
+}
+
+/** BER may split an octet string into nested parts. */
+function getOctets({ value }: forge.asn1.Asn1): string {
+  return Array.isArray(value) ? value.map(getOctets).join('') : value;
 }
 
 function createSequence(fields: forge.asn1.Asn1[]): forge.asn1.Asn1 {
@@ -25,19 +29,42 @@ function isMacMismatch(error: unknown): boolean {
   );
 }
 
-function decryptPfx(pfx: forge.asn1.Asn1, pin: string): forge.pkcs12.Pkcs12Pfx {
+/** One PFX without a MAC for each separately encrypted safe of `pfx`. */
+function splitPfx(pfx: forge.asn1.Asn1): forge.asn1.Asn1[] {
+  const [version, contentInfo] = getFields(pfx) as FieldPair;
+  const [contentType, content] = getFields(contentInfo) as FieldPair;
+  return getFields(asn1.fromDer(getOctets(content))).map(safe => {
+    const octets = asn1.create(
+      asn1.Class.UNIVERSAL,
+      asn1.Type.OCTETSTRING,
+      false,
+      asn1.toDer(createSequence([safe])).getBytes(),
+    );
+    return createSequence([
+      version,
+      createSequence([contentType, { ...content, value: [octets] }]),
+    ]);
+  });
+}
+
+function readBags(pfx: forge.asn1.Asn1, password: string): forge.pkcs12.Bag[] {
+  const { safeContents } = pkcs12.pkcs12FromAsn1(pfx, password);
+  return safeContents.flatMap(contents => contents.safeBags);
+}
+
+function decryptBags(pfx: forge.asn1.Asn1, pin: string): forge.pkcs12.Bag[] {
   try {
-    return pkcs12.pkcs12FromAsn1(pfx, pin);
+    return readBags(pfx, pin);
   } catch (error) {
     if (isMacMismatch(error)) {
       throw error;
     }
-    // The MAC is verified. It takes the PIN as UTF-16 while PBES2 takes UTF-8,
-    // and node-forge passes one string to both, so decrypt without the MAC.
-    const pfxWithoutMac = createSequence(
-      getFields(pfx).slice(0, MAC_FIELD_INDEX),
-    );
-    return pkcs12.pkcs12FromAsn1(pfxWithoutMac, util.encodeUtf8(pin));
+    // The MAC is verified. It and the legacy ciphers take the PIN as UTF-16,
+    // PBES2 takes UTF-8, and node-forge passes one string to all of them.
+    return splitPfx(pfx).flatMap(part => {
+      const [, bags] = attempt(() => readBags(part, util.encodeUtf8(pin)));
+      return bags ?? readBags(part, pin);
+    });
   }
 }
 
@@ -72,10 +99,7 @@ function encodeCertificate({
 }
 
 /** Picks the certificate of the private key from among those of its chain. */
-function extractCertificate({
-  safeContents,
-}: forge.pkcs12.Pkcs12Pfx): Certificate {
-  const bags = safeContents.flatMap(contents => contents.safeBags);
+function extractCertificate(bags: forge.pkcs12.Bag[]): Certificate {
   const privateKey = bags.find(bag => bag.key)?.key;
   const certificate = compact(bags.map(readCertificate)).find(({ publicKey }) =>
     privateKey?.n.equals((publicKey as forge.pki.rsa.PublicKey).n),
@@ -97,7 +121,7 @@ function extractCertificate({
 export function openPkcs12(file: Uint8Array, pin: string): Certificate {
   try {
     const pfx = asn1.fromDer(util.binary.raw.encode(file));
-    return extractCertificate(decryptPfx(pfx, pin));
+    return extractCertificate(decryptBags(pfx, pin));
   } catch (error) {
     const reason = isMacMismatch(error) ? 'wrong_pin' : 'unsupported_file';
     throw new EnrolmentError(reason, { cause: error });

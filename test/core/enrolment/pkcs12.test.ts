@@ -9,6 +9,11 @@ const KEY_SIZES = [2048, 3072, 4096];
 const FORMATS = [
   { format: 'current', formatOptions: '' },
   { format: 'legacy', formatOptions: '-legacy' },
+  { format: 'legacy key only', formatOptions: '-keypbe PBE-SHA1-3DES' },
+  {
+    format: 'legacy certificate only',
+    formatOptions: '-certpbe PBE-SHA1-3DES',
+  },
 ];
 const CHAINS = [
   { chain: 'without', chainOptions: '' },
