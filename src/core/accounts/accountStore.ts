@@ -29,6 +29,11 @@ interface Registry {
   orphans: Orphan[];
 }
 
+interface AccountKey {
+  accountId: string;
+  dataKey: Uint8Array;
+}
+
 export interface StoredAccount {
   account: Account;
   dataKey: Uint8Array;
@@ -119,9 +124,23 @@ export class AccountStore {
     return { account: createAccount(entry, profile), dataKey };
   }
 
+  async updateProfile(
+    { accountId, dataKey }: AccountKey,
+    profile: MailboxProfile,
+  ): Promise<void> {
+    const sealedProfile = await this.sealProfile(accountId, dataKey, profile);
+    const { entries, orphans } = this.registry;
+    await this.writeRegistry({
+      entries: entries.map(entry =>
+        entry.id === accountId ? { ...entry, sealedProfile } : entry,
+      ),
+      orphans,
+    });
+  }
+
   /** Leaves the previous certificate as an orphan. */
   async replaceCertificate(
-    { accountId, dataKey }: { accountId: string; dataKey: Uint8Array },
+    { accountId, dataKey }: AccountKey,
     profile: MailboxProfile,
     certificate: Certificate,
   ): Promise<void> {

@@ -1,5 +1,5 @@
 import type { Proof, Session } from '@siegelpost/contract';
-import { noop, without } from 'es-toolkit';
+import { isEqual, noop, without } from 'es-toolkit';
 
 import { SecureStoreError } from '../../device/errors';
 import type {
@@ -9,6 +9,7 @@ import type {
 } from '../../models/account';
 import type { PlainCopies } from '../attachments/plainCopies';
 import type { AppLock } from '../lock/appLock';
+import type { Mailbox } from '../mailbox/mailbox';
 import type { AppContext } from '../mailbox/mailboxContext';
 import { PlainRecord } from '../settings/plainRecord';
 import { SerialQueue } from '../state/serialQueue';
@@ -37,16 +38,10 @@ export const INITIAL_ACCOUNTS_STATE: AccountsState = {
 };
 
 function createProfile(
-  { fingerprint }: Certificate,
-  { mailbox }: Session,
+  certificateFingerprint: string,
+  { safeId, ...details }: Session['mailbox'],
 ): MailboxProfile {
-  return {
-    mailboxSafeId: mailbox.safeId,
-    displayName: mailbox.displayName,
-    ownerName: mailbox.ownerName,
-    certificateExpiry: mailbox.certificateExpiry,
-    certificateFingerprint: fingerprint,
-  };
+  return { ...details, mailboxSafeId: safeId, certificateFingerprint };
 }
 
 function chooseActiveAccountId(
@@ -127,7 +122,7 @@ export class Accounts extends SnapshotPublisher<AccountsState> {
   addAccount(certificate: Certificate, session: Session): Promise<string> {
     return this.changes.run(async () => {
       const stored = await this.store.addAccount(
-        createProfile(certificate, session),
+        createProfile(certificate.fingerprint, session.mailbox),
         certificate,
         new Date(this.context.serverClock.getTime()).toISOString(),
       );
@@ -158,7 +153,7 @@ export class Accounts extends SnapshotPublisher<AccountsState> {
   ): Promise<void> {
     return this.changes.run(async () => {
       const mailbox = this.mailboxes.getMailbox(accountId);
-      const profile = createProfile(certificate, session);
+      const profile = createProfile(certificate.fingerprint, session.mailbox);
       await this.store.replaceCertificate(
         mailbox.context,
         profile,
@@ -242,11 +237,11 @@ export class Accounts extends SnapshotPublisher<AccountsState> {
     });
   }
 
-  private openMailbox(
+  private async openMailbox(
     { account, dataKey }: StoredAccount,
     session?: Session,
   ): Promise<void> {
-    return this.mailboxes.openMailbox(
+    const mailbox = await this.mailboxes.openMailbox(
       {
         accountId: account.id,
         safeId: account.mailboxSafeId,
@@ -255,6 +250,24 @@ export class Accounts extends SnapshotPublisher<AccountsState> {
       },
       session,
     );
+    mailbox.session.subscribe(() => {
+      // Best effort: the next login repeats a failed update.
+      this.changes.run(() => this.updateProfile(mailbox)).catch(noop);
+    });
+  }
+
+  /** Stores what the last login returned, as the mailbox may have been renamed. */
+  private async updateProfile({ context, session }: Mailbox): Promise<void> {
+    const account = this.findBySafeId(context.safeId);
+    const { mailbox } = session.getSnapshot();
+    if (!account || !mailbox) {
+      return;
+    }
+    const profile = createProfile(account.certificateFingerprint, mailbox);
+    if (!isEqual(account, { ...account, ...profile })) {
+      await this.store.updateProfile(context, profile);
+      this.updateAccount(context.accountId, profile);
+    }
   }
 
   /** Reads the private key for each login, so that it does not stay in memory. */

@@ -33,7 +33,7 @@ export class OpenMailboxes extends SnapshotPublisher<OpenMailboxesState> {
   async openMailbox(
     credentials: MailboxCredentials,
     session?: Session,
-  ): Promise<void> {
+  ): Promise<Mailbox> {
     const mailbox = new Mailbox(this.context, credentials);
     await mailbox.load();
     if (session) {
@@ -45,6 +45,7 @@ export class OpenMailboxes extends SnapshotPublisher<OpenMailboxesState> {
     if (this.isSyncEnabled) {
       mailbox.start();
     }
+    return mailbox;
   }
 
   async closeMailbox(accountId: string): Promise<void> {

@@ -79,6 +79,7 @@ export class HttpClient {
   async sendRequest(
     request: HttpRequest<object>,
   ): Promise<HttpResponse<string>> {
+    const startTime = this.services.clock.getWallTime();
     const { status, headers, data } = await this.axiosInstance
       .request<string>({
         method: request.method,
@@ -99,7 +100,7 @@ export class HttpClient {
       headers: headers as HttpResponse<string>['headers'],
       body: data,
     };
-    this.checkResponse(response, () => data);
+    this.checkResponse(response, startTime, () => data);
     return response;
   }
 
@@ -108,6 +109,7 @@ export class HttpClient {
   ): Promise<HttpResponse<Uint8Array>> {
     throwIfCancelled(request.signal);
     const { clock, encoding, fileTransfer } = this.services;
+    const startTime = clock.getWallTime();
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
     const cancelTimeout = clock.startTimer(abortRequest, REQUEST_TIMEOUT_MS);
@@ -134,7 +136,9 @@ export class HttpClient {
         cancelTimeout();
         request.signal?.removeEventListener('abort', abortRequest);
       });
-    this.checkResponse(response, () => encoding.decodeUtf8(response.body));
+    this.checkResponse(response, startTime, () =>
+      encoding.decodeUtf8(response.body),
+    );
     return response;
   }
 
@@ -157,6 +161,7 @@ export class HttpClient {
 
   private checkResponse(
     { status, headers }: HttpResponse<unknown>,
+    startTime: number,
     getBodyText: () => string,
   ): void {
     // The API never responds with HTML, but a captive portal does.
@@ -166,7 +171,10 @@ export class HttpClient {
     const errorBody =
       status >= 400 ? this.parseJson(getBodyText(), errorBodySchema) : null;
     this.connectivity.recordResponse();
-    this.serverClock.recordDateHeader(headers.date);
+    // A response that waited while the app was suspended has a stale date.
+    if (this.services.clock.getWallTime() - startTime <= REQUEST_TIMEOUT_MS) {
+      this.serverClock.recordDateHeader(headers.date);
+    }
     if (errorBody) {
       const retryAfterMs = (Number(headers['retry-after']) || 0) * SECOND_MS;
       throw new ApiError(status, errorBody, retryAfterMs);

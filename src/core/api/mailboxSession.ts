@@ -4,7 +4,7 @@ import {
   type SendLimits,
   type Session,
 } from '@siegelpost/contract';
-import { noop } from 'es-toolkit';
+import { attemptAsync, noop } from 'es-toolkit';
 
 import { CancelledError, waitUnlessCancelled } from '../state/cancellation';
 import { SnapshotPublisher } from '../state/snapshotPublisher';
@@ -22,11 +22,14 @@ export interface SessionState {
   failure: AuthenticationFailure | null;
   /** The stricter of the app's and the backend's limits. */
   limits: SendLimits;
+  /** What the last login returned. */
+  mailbox: Session['mailbox'] | null;
 }
 
 export const INITIAL_SESSION_STATE: SessionState = {
   failure: null,
   limits: { maxAttachments: MAX_ATTACHMENTS, maxTotalBytes: MAX_TOTAL_BYTES },
+  mailbox: null,
 };
 
 const CERTIFICATE_FAILURES = [
@@ -34,14 +37,8 @@ const CERTIFICATE_FAILURES = [
   'certificate_revoked',
 ] as const;
 
-function getCertificateFailure(
-  error: unknown,
-): AuthenticationFailure | undefined {
-  return CERTIFICATE_FAILURES.find(code => hasErrorCode(error, code));
-}
-
-function isUnauthorizedError(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 401;
+function isTokenRefusal(error: unknown): boolean {
+  return error instanceof ApiError && [401, 403].includes(error.status);
 }
 
 /** Holds one mailbox's token in memory and logs in again when it expires. */
@@ -58,35 +55,38 @@ export class MailboxSession extends SnapshotPublisher<SessionState> {
     super(INITIAL_SESSION_STATE);
   }
 
-  /** Repeats `sendRequest` once after a 401, which the backend did not process. */
+  /**
+   * Repeats `sendRequest` once with a new token after a 401, and after a 403,
+   * because the refused certificate may have been replaced meanwhile.
+   */
   async runAuthenticated<Result>(
     sendRequest: (token: string) => Promise<Result>,
     signal: AbortSignal | undefined,
   ): Promise<Result> {
     const token = await waitUnlessCancelled(this.getToken(), signal);
     try {
-      return await sendRequest(token).catch(async (error: unknown) => {
-        if (!isUnauthorizedError(error)) {
-          throw error;
-        }
-        // Another call may already have replaced the expired token.
-        if (this.token === token) {
-          this.token = null;
-        }
-        return sendRequest(await waitUnlessCancelled(this.getToken(), signal));
-      });
+      return await sendRequest(token);
     } catch (error) {
-      const isAuthenticationFailure =
-        isUnauthorizedError(error) || getCertificateFailure(error);
-      throw isAuthenticationFailure ? this.recordFailure(error) : error;
+      if (!isTokenRefusal(error)) {
+        throw error;
+      }
     }
+    // Another call may already have replaced the refused token.
+    if (this.token === token) {
+      this.token = null;
+    }
+    const newToken = await waitUnlessCancelled(this.getToken(), signal);
+    return sendRequest(newToken).catch((error: unknown) => {
+      throw isTokenRefusal(error) ? this.recordFailure(error) : error;
+    });
   }
 
   /** Also takes the session of an enrolment or of a replaced certificate. */
-  adoptSession({ token, limits }: Session): void {
+  adoptSession({ token, limits, mailbox }: Session): void {
     this.token = token;
     this.publish({
       failure: null,
+      mailbox,
       limits: {
         maxAttachments: Math.min(limits.maxAttachments, MAX_ATTACHMENTS),
         maxTotalBytes: Math.min(limits.maxTotalBytes, MAX_TOTAL_BYTES),
@@ -121,13 +121,16 @@ export class MailboxSession extends SnapshotPublisher<SessionState> {
   }
 
   private async logIn(): Promise<string> {
-    const session = await createSession(
-      this.http,
-      this.safeId,
-      this.createProof,
-    ).catch((error: unknown) => {
+    const [error, session] = await attemptAsync(() =>
+      createSession(this.http, this.safeId, this.createProof),
+    );
+    if (this.token) {
+      // The session of a replaced certificate was adopted during this login.
+      return this.token;
+    }
+    if (!session) {
       throw isTransientError(error) ? error : this.recordFailure(error);
-    });
+    }
     this.adoptSession(session);
     if (this.isClosed) {
       this.close();
@@ -137,7 +140,9 @@ export class MailboxSession extends SnapshotPublisher<SessionState> {
   }
 
   private recordFailure(error: unknown): AuthenticationError {
-    const failure = getCertificateFailure(error) ?? 'reauthentication_failed';
+    const failure =
+      CERTIFICATE_FAILURES.find(code => hasErrorCode(error, code)) ??
+      'reauthentication_failed';
     this.token = null;
     this.publish({ failure });
     return new AuthenticationError(failure);

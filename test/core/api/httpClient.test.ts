@@ -1,6 +1,7 @@
-import { SECOND_MS } from '../../../src/constants/time';
+import { DAY_MS, SECOND_MS } from '../../../src/constants/time';
 import { NetworkError } from '../../../src/core/api/errors';
 import { createFakes, createTestContext } from '../../support/testContext';
+import { flushPromises } from '../../support/waiting';
 
 function createContext() {
   const fakes = createFakes();
@@ -74,4 +75,17 @@ test('the offline state follows failing and succeeding calls', async () => {
   server.isOffline = false;
   await mailApi.listFolders();
   expect(connectivity.getSnapshot().isOffline).toBe(false);
+});
+
+test('a response that waited while the app was suspended does not set the server time back', async () => {
+  const { device, mailApi, server, serverClock } = createContext();
+  const releaseResponse = server.holdResponses('GET /folders');
+  const request = mailApi.listFolders();
+  await flushPromises();
+
+  device.clock.suspend(DAY_MS);
+  releaseResponse();
+  await request;
+
+  expect(serverClock.getTime()).toBe(device.clock.getTrueTime());
 });
