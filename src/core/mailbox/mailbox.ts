@@ -34,7 +34,12 @@ export class Mailbox {
     this.outgoingFiles = new OutgoingFiles(context);
     this.directory = new Directory(context, this.sync);
     this.outbox = new Outbox(context, this.sync, this.outgoingFiles);
-    this.prefetcher = new Prefetcher(context, this.sync, this.attachments);
+    this.prefetcher = new Prefetcher(
+      context,
+      this.sync,
+      this.attachments,
+      this.outbox,
+    );
   }
 
   /** Reads from disk only. */
@@ -53,6 +58,7 @@ export class Mailbox {
     this.subscriptions = [
       this.context.services.network.subscribe(isConnected => {
         if (isConnected) {
+          void this.outbox.settleUnknownItems();
           void this.sync.refresh();
         }
       }),
@@ -68,6 +74,7 @@ export class Mailbox {
 
   stop(): void {
     this.subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
+    this.outbox.retryFailedWrites();
     this.sync.stop();
     void this.prefetcher.cancel();
   }

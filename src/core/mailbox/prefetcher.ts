@@ -9,6 +9,7 @@ import type {
 import { StorageError } from '../../device/errors';
 import { AuthenticationError, isOfflineError } from '../api/errors';
 import type { AttachmentCache } from '../attachments/attachmentCache';
+import type { Outbox } from '../outbox/outbox';
 import { CancelledError, throwIfCancelled } from '../state/cancellation';
 import type { MailSync } from '../sync/mailSync';
 import type { MailboxContext } from './mailboxContext';
@@ -36,6 +37,7 @@ export class Prefetcher {
     private readonly context: MailboxContext,
     private readonly sync: MailSync,
     private readonly attachments: AttachmentCache,
+    private readonly outbox: Outbox,
   ) {}
 
   /** A pass that fails is repeated after the next sync. */
@@ -143,5 +145,6 @@ export class Prefetcher {
     };
     await this.sync.contents.retainMessages(hasMessage);
     await this.attachments.retainMessages(hasMessage);
+    await this.outbox.retainMessages(hasMessage);
   }
 }

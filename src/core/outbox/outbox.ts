@@ -14,7 +14,7 @@ import type { SnapshotSource } from '../state/snapshotPublisher';
 import type { MailSync } from '../sync/mailSync';
 import { DraftFiles } from './draftFiles';
 import { Drafts } from './drafts';
-import { getHashes, readSentHashes } from './outboxRecords';
+import { getHashes, readSentHashes, retainSentHashes } from './outboxRecords';
 import { OutboxStore } from './outboxStore';
 import { Sender } from './sender';
 
@@ -81,6 +81,15 @@ export class Outbox implements SnapshotSource<OutboxState> {
     return isEqual(attachedHashes, getHashes(deliveredFiles))
       ? 'match'
       : 'mismatch';
+  }
+
+  /** Deletes the file hashes of every message for which `hasMessage` is false. */
+  retainMessages(hasMessage: (messageId: string) => boolean): Promise<void> {
+    return retainSentHashes(this.context.vault, hasMessage);
+  }
+
+  retryFailedWrites(): void {
+    this.store.retryFailedWrites();
   }
 
   async close(): Promise<void> {

@@ -107,3 +107,10 @@ export function readSentHashes(
 ): Promise<string[] | null> {
   return vault.read<string[]>(SENT_HASHES_PREFIX + messageId).catch(() => null);
 }
+
+export function retainSentHashes(
+  vault: Vault,
+  hasMessage: (messageId: string) => boolean,
+): Promise<void> {
+  return vault.retainRecords(SENT_HASHES_PREFIX, hasMessage);
+}

@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import {
   isEditable,
   type OutboxItem,
@@ -99,6 +101,15 @@ export class OutboxStore extends SnapshotPublisher<OutboxState> {
     const updatedAt = this.getTimestamp();
     this.updateItem(draftId, { ...changes, updatedAt, isPristine: false });
     return this.writes.run(() => this.writeItem(draftId));
+  }
+
+  /** Another failure shows in the item's `saveFailure`. */
+  retryFailedWrites(): void {
+    for (const { draftId, saveFailure } of this.getSnapshot().items.values()) {
+      if (saveFailure) {
+        this.writes.run(() => this.writeItem(draftId)).catch(noop);
+      }
+    }
   }
 
   /** The item stays visible, and locked, until it is deleted from disk. */

@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 
 import type { OutboxItem, SendError, SendOutcome } from '../../models/outbox';
-import { ApiError, hasErrorCode } from '../api/errors';
+import { ApiError, hasErrorCode, isTransientError } from '../api/errors';
 import type { OutgoingFiles } from '../attachments/outgoingFiles';
 import type { MailboxContext } from '../mailbox/mailboxContext';
 import { throwIfCancelled, waitUnlessCancelled } from '../state/cancellation';
@@ -89,7 +89,7 @@ export class SendAttempt {
       return 'unknown';
     }
     if (isSent) {
-      await this.waitFor(sync.refresh()).catch(noop);
+      await this.waitFor(sync.onlineEdits.fetchSentMessage(id)).catch(noop);
       return this.markSent();
     }
     await this.saveOutcome({
@@ -150,7 +150,8 @@ export class SendAttempt {
       if (isDefiniteRefusal(error)) {
         throw error;
       }
-      const isServerError = error instanceof ApiError && error.status >= 500;
+      const isServerError =
+        error instanceof ApiError && isTransientError(error);
       return this.settleItem({
         type: isServerError ? 'server_unavailable' : 'voided',
       });

@@ -31,15 +31,13 @@ export function getStorageFailure(error: unknown): StorageFailure {
     : 'storage';
 }
 
-/** Whether `error` proves that the post delivered nothing and its id is usable. */
+/**
+ * Whether `error` proves that the post delivered nothing and its id is usable.
+ * A 401, 403 or 429 does not: the phone's HTTP stack can repeat a delivered
+ * post, and the backend refuses that repeat before it looks up the id.
+ */
 export function isDefiniteRefusal(error: unknown): boolean {
-  return (
-    error instanceof AuthenticationError ||
-    (error instanceof ApiError &&
-      error.status < 500 &&
-      !hasErrorCode(error, 'already_sent') &&
-      !hasErrorCode(error, 'send_void'))
-  );
+  return error instanceof ApiError && [400, 413, 422].includes(error.status);
 }
 
 function getRefusal(error: ApiError, draft: Draft): SendError {

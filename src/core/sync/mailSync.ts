@@ -108,6 +108,7 @@ export class MailSync extends SnapshotPublisher<MailState> {
     return this.loop.interrupt(async () => {
       await this.contents.clearCache();
       await this.store.resetCache({ lastSyncAt: null });
+      this.loop.clearLastSyncTime();
     });
   }
 

@@ -45,15 +45,8 @@ export class MessageContents {
   }
 
   /** Deletes the content of every message for which `hasMessage` is false. */
-  async retainMessages(
-    hasMessage: (messageId: string) => boolean,
-  ): Promise<void> {
-    const obsoleteIds = (await this.listCachedIds()).filter(
-      messageId => !hasMessage(messageId),
-    );
-    await this.context.vault.write(
-      Object.fromEntries(obsoleteIds.map(id => [KEY_PREFIX + id, null])),
-    );
+  retainMessages(hasMessage: (messageId: string) => boolean): Promise<void> {
+    return this.context.vault.retainRecords(KEY_PREFIX, hasMessage);
   }
 
   clearCache(): Promise<void> {

@@ -59,17 +59,32 @@ export class OnlineEdits {
 
   /** Deletes permanently, in order, and stops at the first failure. */
   async deleteMessages(messageIds: readonly string[]): Promise<void> {
-    await this.runEdit(async () => {
+    await this.replayPendingActions();
+    try {
+      // One step for each message, so that an answer can leave in between.
       for (const messageId of messageIds) {
-        await this.deleteMessage(messageId);
+        await this.loop.runExclusive(() => this.deleteMessage(messageId));
       }
-    });
+    } finally {
+      this.loop.requestRun();
+    }
+  }
+
+  sendMessage(request: SendRequest): Promise<void> {
+    return this.cacheSentMessage(() => this.api.sendMessage(request));
+  }
+
+  /** For a send whose response was lost. */
+  fetchSentMessage(messageId: string): Promise<void> {
+    return this.cacheSentMessage(() => this.api.getMessage(messageId));
   }
 
   /** Resolves once the sender's copy is readable from the cache. */
-  async sendMessage(request: SendRequest): Promise<Message> {
+  private async cacheSentMessage(
+    requestMessage: () => Promise<Message>,
+  ): Promise<void> {
     const { cursor } = this.store.getSnapshot().checkpoint;
-    const message = await this.api.sendMessage(request);
+    const message = await requestMessage();
     const summary = messageSummarySchema.parse(message);
     await this.store
       .commit(({ checkpoint, messages }) =>
@@ -84,7 +99,6 @@ export class OnlineEdits {
     if (!this.store.getSnapshot().messages.byId.has(message.id)) {
       await refresh;
     }
-    return message;
   }
 
   private async deleteMessage(messageId: string): Promise<void> {
@@ -114,11 +128,15 @@ export class OnlineEdits {
       .catch(noop);
   }
 
-  private async runEdit<Result>(edit: () => Promise<Result>): Promise<Result> {
-    // The user decided on a view that includes the pending actions.
+  /** The user decided on a view that includes the pending actions. */
+  private async replayPendingActions(): Promise<void> {
     if (this.store.getSnapshot().actions.length > 0) {
       await this.loop.refresh();
     }
+  }
+
+  private async runEdit<Result>(edit: () => Promise<Result>): Promise<Result> {
+    await this.replayPendingActions();
     try {
       return await this.loop.runExclusive(edit);
     } finally {

@@ -1,13 +1,12 @@
 import type { CancelTimer } from '../../device/clock';
 import type { SyncFailure } from '../../models/mail';
-import type { PendingAction } from '../../models/pendingAction';
 import { AuthenticationError } from '../api/errors';
 import type { MailboxContext } from '../mailbox/mailboxContext';
 import { CancelledError } from '../state/cancellation';
 import { SerialQueue } from '../state/serialQueue';
 import { SnapshotPublisher } from '../state/snapshotPublisher';
 import type { MailStore } from './mailStore';
-import { replayAction } from './replayAction';
+import { replayActions } from './replayActions';
 import {
   getRetryDelayMs,
   getSyncFailure,
@@ -21,7 +20,7 @@ import {
 } from './syncSteps';
 
 interface FailedReplay {
-  actionId: string;
+  actionId: string | undefined;
   failure: SyncFailure;
   failureCount: number;
 }
@@ -92,11 +91,17 @@ export class SyncLoop extends SnapshotPublisher<SyncStatus> {
     }
   }
 
+  clearLastSyncTime(): void {
+    this.publish({ lastSyncAt: null });
+  }
+
   /** The last failure of the action at the head of the queue. */
   getFailedReplay(): FailedReplay | null {
     const { failedReplay } = this.getSnapshot();
     const [nextAction] = this.store.getSnapshot().actions;
-    return failedReplay?.actionId === nextAction?.id ? failedReplay : null;
+    return nextAction && nextAction.id === failedReplay?.actionId
+      ? failedReplay
+      : null;
   }
 
   /** Runs `task` between two steps. */
@@ -104,9 +109,10 @@ export class SyncLoop extends SnapshotPublisher<SyncStatus> {
     return this.steps.run(task);
   }
 
-  /** Cancels the current step's requests, then runs `task`. */
+  /** Cancels the running or queued step, then runs `task`. */
   async interrupt(task: () => Promise<void>): Promise<void> {
     this.stepController.abort();
+    this.stepController = new AbortController();
     try {
       await this.runExclusive(task);
     } finally {
@@ -134,7 +140,7 @@ export class SyncLoop extends SnapshotPublisher<SyncStatus> {
   /** Never rejects. Resolves with the delay before the next run. */
   private async runSteps(): Promise<number> {
     try {
-      while (await this.steps.run(() => this.runStep())) {
+      while (await this.enqueueStep()) {
         // Each step decides anew what is most urgent.
       }
     } catch (error) {
@@ -150,19 +156,21 @@ export class SyncLoop extends SnapshotPublisher<SyncStatus> {
     return this.getIdleDelayMs();
   }
 
-  /** Resolves with false if there was nothing to do. */
-  private async runStep(): Promise<boolean> {
-    this.isRunRequested = false;
-    this.stepController = new AbortController();
+  private enqueueStep(): Promise<boolean> {
     const step: StepContext = {
       api: this.context.mailApi,
       store: this.store,
       signal: this.stepController.signal,
     };
+    return this.steps.run(() => this.runStep(step));
+  }
+
+  /** Resolves with false if there was nothing to do. */
+  private async runStep(step: StepContext): Promise<boolean> {
+    this.isRunRequested = false;
     const { cursor, pageCursors } = this.store.getSnapshot().checkpoint;
-    const dueAction = this.getDueAction();
-    if (cursor !== null && dueAction) {
-      await this.replay(step, dueAction);
+    if (cursor !== null && this.isReplayDue()) {
+      await this.replay(step);
     } else if (cursor === null || this.needsChanges) {
       await this.catchUp(step, cursor);
     } else if (Object.keys(pageCursors).length > 0) {
@@ -188,18 +196,15 @@ export class SyncLoop extends SnapshotPublisher<SyncStatus> {
       return;
     }
     this.publish({ lastSyncAt, syncFailure: null });
-    if (!this.hasPendingRefreshWork()) {
+    if (!this.needsChanges && !this.isReplayDue()) {
       this.resolveRefreshes();
     }
   }
 
-  private async replay(
-    step: StepContext,
-    action: PendingAction,
-  ): Promise<void> {
+  private async replay(step: StepContext): Promise<void> {
     this.needsChanges = true;
     try {
-      await replayAction(step, action);
+      await replayActions(step);
     } catch (error) {
       if (
         error instanceof CancelledError ||
@@ -213,23 +218,18 @@ export class SyncLoop extends SnapshotPublisher<SyncStatus> {
         this.context.services.clock.getMonotonicTime() +
         getRetryDelayMs(error, failureCount);
       const failure = getSyncFailure(error);
-      this.publish({
-        failedReplay: { actionId: action.id, failure, failureCount },
-      });
+      const actionId = this.store.getSnapshot().actions[0]?.id;
+      this.publish({ failedReplay: { actionId, failure, failureCount } });
     }
   }
 
-  private getDueAction(): PendingAction | undefined {
+  private isReplayDue(): boolean {
     // Without a connection no attempt is made, so an answer stays untried.
     const { connectivity, services } = this.context;
     const isDisconnected =
       !services.network.isConnected() && connectivity.getSnapshot().isOffline;
-    const canReplay = !isDisconnected && this.getReplayDelayMs() <= 0;
-    return canReplay ? this.store.getSnapshot().actions[0] : undefined;
-  }
-
-  private hasPendingRefreshWork(): boolean {
-    return this.needsChanges || this.getDueAction() !== undefined;
+    const hasActions = this.store.getSnapshot().actions.length > 0;
+    return hasActions && !isDisconnected && this.getReplayDelayMs() <= 0;
   }
 
   private getReplayDelayMs(): number {

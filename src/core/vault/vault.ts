@@ -109,6 +109,17 @@ export class Vault {
     return Object.fromEntries(keys.map(key => [key, null]));
   }
 
+  /** Deletes each record `keyPrefix + id` for which `isRetained(id)` is false. */
+  async retainRecords(
+    keyPrefix: string,
+    isRetained: (id: string) => boolean,
+  ): Promise<void> {
+    const obsoleteKeys = (await this.listKeys(keyPrefix)).filter(
+      key => !isRetained(key.slice(keyPrefix.length)),
+    );
+    await this.write(Object.fromEntries(obsoleteKeys.map(key => [key, null])));
+  }
+
   async getSizeBytes(keyPrefix: string): Promise<number> {
     const rowKeys = await this.queue.run(() => this.listRowKeys(keyPrefix));
     let sizeBytes = 0;

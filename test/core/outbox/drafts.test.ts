@@ -129,6 +129,16 @@ describe('on a full disk', () => {
     expect(fixture.getItem().draft.body).toBe('Frist');
   });
 
+  test('the write is repeated when the app goes to the background', async () => {
+    fixture.device.disk.clearFaults();
+
+    fixture.mailbox.stop();
+    await flushPromises();
+    await fixture.restartApp();
+
+    expect(fixture.getItem().draft.body).toBe('Frist');
+  });
+
   test('the draft can still be discarded', async () => {
     await fixture.outbox.drafts.discardDraft(fixture.draftId);
 

@@ -217,15 +217,15 @@ describe('a refusal', () => {
 
   test('keeps the id, because the backend has not voided it', async () => {
     const { id } = fixture.getItem();
-    fixture.server.failRequests(SEND_ROUTE, 'rate_limited');
+    fixture.server.failRequests(SEND_ROUTE, 'mailbox_closed');
 
     await fixture.sendDraft();
 
     expect(fixture.getItem()).toMatchObject({ id, state: 'failed' });
   });
 
-  test('of an expired certificate is certain without settling', async () => {
-    fixture.server.failRequests(SEND_ROUTE, 'certificate_expired');
+  test('of a certificate that expired before the tap is certain', async () => {
+    fixture.server.lawyer.certificates.expireAll();
 
     expect(await fixture.sendDraft()).toBe('not_sent');
     expect(fixture.getItem().error).toEqual({ type: 'certificate_expired' });

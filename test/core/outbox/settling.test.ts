@@ -1,8 +1,10 @@
+import type { ErrorCode } from '@siegelpost/contract';
 import { range } from 'es-toolkit';
 
 import { MINUTE_MS } from '../../../src/constants/time';
 import { DraftLockedError } from '../../../src/core/outbox/outboxStore';
 import { isEditable } from '../../../src/models/outbox';
+import { createErrorResponse } from '../../fakes/server/httpMessages';
 import { flushPromises } from '../../support/waiting';
 import {
   OutboxFixture,
@@ -83,6 +85,49 @@ describe('a lost request', () => {
 
     expect(fixture.listCourtMessages()).toHaveLength(1);
   });
+});
+
+describe('a post that the HTTP stack repeats after it was delivered', () => {
+  function refuseRepeatedPost(code: ErrorCode) {
+    fixture.server.interceptRequests(SEND_ROUTE, (_request, processRequest) =>
+      processRequest().then(() => createErrorResponse(code)),
+    );
+  }
+
+  test.each(['unauthorized', 'rate_limited'] as const)(
+    'is settled as sent if the repeat gets %s',
+    async code => {
+      refuseRepeatedPost(code);
+
+      expect(await fixture.sendDraft()).toBe('sent');
+    },
+  );
+
+  test('is unknown if the certificate expired before the repeat', async () => {
+    refuseRepeatedPost('certificate_expired');
+
+    expect(await fixture.sendDraft()).toBe('unknown');
+  });
+});
+
+test('a reconnect settles an item without waiting for the action queue', async () => {
+  const { device, mailbox, server } = fixture;
+  const { id } = server.lawyer.addMessage({});
+  await mailbox.sync.refresh();
+  server.interceptRequests(SEND_ROUTE, async (_request, processRequest) => {
+    await processRequest();
+    device.network.setConnected(false);
+    throw new Error('The connection was reset');
+  });
+  await fixture.sendDraft();
+  await mailbox.sync.actions.trashMessages([id]);
+  await flushPromises();
+  server.holdRequests('POST /messages/:id/trash');
+
+  device.network.setConnected(true);
+  await flushPromises();
+
+  expect(fixture.getStatus()).toBe('sent');
 });
 
 test('a 5xx is settled before the item reads as not sent', async () => {

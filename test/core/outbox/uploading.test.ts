@@ -205,6 +205,16 @@ describe('the file check of a sent message', () => {
     expect(await fixture.outbox.checkSentFiles(id, altered)).toBe('mismatch');
   });
 
+  test('deletes the hashes of a deleted message', async () => {
+    const { id } = await sendAndRestart();
+    fixture.server.lawyer.removeMessage(id);
+
+    await fixture.mailbox.sync.refresh();
+    await flushPromises();
+
+    expect(fixture.device.dumpStorage()).not.toContain(`sentHashes/${id}`);
+  });
+
   test('claims nothing about a message from another device', async () => {
     const { id, attachments } = fixture.server.lawyer.addMessage({
       files: [BRIEF],

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import { DAY_MS, SECOND_MS } from '../../../src/constants/time';
 import { listReceiptDays } from '../../../src/core/sync/receiptDays';
 import { createFakes } from '../../support/testContext';
@@ -206,4 +208,32 @@ test('on a full disk an answer fails, and is neither shown nor sent', async () =
 
   expect(getRow(mailbox, id)?.ackState).toBe('pending');
   expect(server.getRequests(CONFIRM_ROUTE)).toEqual([]);
+});
+
+test('an answer discarded while a folder edit delays it is not sent', async () => {
+  const { actions, id, mailbox, server } = await createOpenReceipt();
+  const releaseEdit = server.holdRequests('POST /folders');
+  void mailbox.sync.onlineEdits.createFolder('Akte', null);
+  await actions.confirmReceipt(id, TODAY);
+
+  void actions.discardAction(getMail(mailbox).pendingActions[0]!.id);
+  releaseEdit();
+  await flushPromises();
+
+  expect(server.getRequests(CONFIRM_ROUTE)).toEqual([]);
+});
+
+test('an answer does not wait for the end of a bulk deletion', async () => {
+  const { actions, device, id, mailbox, server } = await createOpenReceipt();
+  const { lawyer } = server;
+  const trashedIds = range(10).map(
+    () => lawyer.addMessage({ folderId: lawyer.folderIds.trash }).id,
+  );
+  server.delayMs = SECOND_MS;
+  void mailbox.sync.onlineEdits.deleteMessages(trashedIds);
+
+  await actions.confirmReceipt(id, TODAY);
+  await device.clock.advance(2 * SECOND_MS);
+
+  expect(lawyer.getMessage(id)?.ackState).toBe('confirmed');
 });

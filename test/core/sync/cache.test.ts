@@ -169,6 +169,16 @@ test('changes that meet a full disk are reported and fetched again', async () =>
   expect(getRow(mailbox, id)?.subject).toBe('Ladung');
 });
 
+test('a cleared cache has no time of the last sync', async () => {
+  const { fakes } = createArchive(1);
+  const mailbox = await startMailbox(fakes);
+  await setConnected(fakes, false);
+
+  await mailbox.clearCache();
+
+  expect(getMail(mailbox).lastSyncAt).toBeNull();
+});
+
 test('clearing the cache cancels a request in flight', async () => {
   const { fakes, lawyer, server } = createArchive(2);
   const mailbox = await startMailbox(fakes);

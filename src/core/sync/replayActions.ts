@@ -9,9 +9,13 @@ import {
   type RefusalNotice,
 } from '../../models/pendingAction';
 import { ApiError, hasErrorCode } from '../api/errors';
+import { throwIfCancelled } from '../state/cancellation';
 import { getActionRequest } from './actionCommands';
 import { adjustUnreadCounts } from './messageIndex';
 import type { StepContext } from './syncSteps';
+
+/** Each commit applies the whole remaining queue to the whole mailbox. */
+const MAX_ACTIONS_PER_COMMIT = 25;
 
 interface ReplayResult {
   message: MessageSummary | null;
@@ -58,22 +62,38 @@ async function postAction(
   }
 }
 
-/** Rejects, and leaves `action` queued, unless it is applied or refused. */
-export async function replayAction(
-  context: StepContext,
-  action: PendingAction,
-): Promise<void> {
+/**
+ * Posts the next actions in order, and commits their results together. Rejects
+ * at the first one that is neither applied nor refused, and leaves it queued.
+ */
+export async function replayActions(context: StepContext): Promise<void> {
   const { store } = context;
-  if (isAnswer(action) && !action.mayHaveArrived) {
-    await store.saveActions(() => [{ ...action, mayHaveArrived: true }]);
+  const batch = store.getSnapshot().actions.slice(0, MAX_ACTIONS_PER_COMMIT);
+  const changes = new Map<string, MessageSummary | null>();
+  const queue = new Map<string, RefusalNotice | null>();
+  try {
+    for (const action of batch) {
+      throwIfCancelled(context.signal);
+      if (isAnswer(action) && !action.mayHaveArrived) {
+        await store.saveActions(() => [{ ...action, mayHaveArrived: true }]);
+      }
+      const { message, notice } = await postAction(context, action);
+      changes.set(action.messageId, message);
+      queue.set(action.id, notice);
+      if (isAnswer(action)) {
+        // Until the commit, it reads as not sent.
+        break;
+      }
+    }
+  } finally {
+    if (queue.size > 0) {
+      await store.commit(({ checkpoint, messages }) => ({
+        checkpoint: {
+          folders: adjustUnreadCounts(checkpoint.folders, messages, changes),
+        },
+        messages: changes,
+        queue,
+      }));
+    }
   }
-  const { message, notice } = await postAction(context, action);
-  const changes = new Map([[action.messageId, message]]);
-  await store.commit(({ checkpoint, messages }) => ({
-    checkpoint: {
-      folders: adjustUnreadCounts(checkpoint.folders, messages, changes),
-    },
-    messages: changes,
-    queue: new Map([[action.id, notice]]),
-  }));
 }
