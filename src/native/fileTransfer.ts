@@ -1,8 +1,15 @@
 import { mapKeys } from 'es-toolkit';
+import { DeviceEventEmitter } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 
 import type { FileTransfer } from '../device/fileTransfer';
 import { encoding } from './encoding';
+
+/**
+ * The library adds a listener for each request and never removes it. That
+ * listener retains both bodies, so every transferred file would stay in memory.
+ */
+const PROGRESS_EVENT_NAME = 'ReactNativeBlobUtilProgress';
 
 export const fileTransfer: FileTransfer = {
   async sendRequest({ method, url, headers, body, signal }) {
@@ -28,6 +35,7 @@ export const fileTransfer: FileTransfer = {
       };
     } finally {
       signal.removeEventListener('abort', cancelTask);
+      DeviceEventEmitter.removeAllListeners(PROGRESS_EVENT_NAME);
     }
   },
 };
