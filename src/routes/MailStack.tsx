@@ -17,6 +17,7 @@ import {
   selectHasSelectedList,
   selectHasSelectedMessage,
 } from '../reducers/selection';
+import { STACK_OPTIONS } from './stackOptions';
 
 const PANE_NAMES = ['Folders', 'MessageList', 'MessageDetail'] as const;
 
@@ -74,7 +75,7 @@ export function MailStack(): ReactNode {
           ),
       })}
       layout={props => <SelectionFollower {...props} paneNames={paneNames} />}
-      screenOptions={{ headerShown: false }}
+      screenOptions={STACK_OPTIONS}
     >
       <Stack.Screen name="Folders" component={FoldersPane} />
       <Stack.Screen

@@ -19,6 +19,7 @@ import { useAppSelector } from '../hooks/useStore';
 import type { RootStackParamList } from '../models/navigation';
 import { selectActiveAccount, selectAppPhase } from '../reducers/accounts';
 import { MailLayout } from './MailLayout';
+import { STACK_OPTIONS } from './stackOptions';
 import { useIncomingFilesRoute } from './useIncomingFilesRoute';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -36,7 +37,7 @@ export function RootStack(): ReactNode {
   return (
     <Stack.Navigator
       screenOptions={{
-        headerShown: false,
+        ...STACK_OPTIONS,
         contentStyle: { paddingLeft: left, paddingRight: right },
       }}
     >
