@@ -4,13 +4,13 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomSpacer } from '../BottomSpacer';
 
-export const SHEET_ANIMATION_MS = 220;
+const SHEET_ANIMATION_MS = 220;
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
 const MAX_WIDTH = 520;
 const TOP_GAP = 24;
@@ -52,23 +52,39 @@ interface SheetFrameProps {
   isOpen: boolean;
   /** The user swiped the sheet away or tapped the backdrop. */
   onDismiss: () => void;
+  /** The closed sheet is off screen and can be unmounted. */
+  onHidden: () => void;
   children: ReactNode;
 }
 
 export function SheetFrame({
   isOpen,
   onDismiss,
+  onHidden,
   children,
 }: SheetFrameProps): ReactNode {
   const sheetRef = useRef<BottomSheet>(null);
+  const hasAppearedRef = useRef(false);
   const { width } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {
-    if (!isOpen) {
-      sheetRef.current?.forceClose();
+    if (isOpen) {
+      return undefined;
     }
-  }, [isOpen]);
+    // Before its first layout the library ignores `forceClose`, and slides in.
+    if (!hasAppearedRef.current) {
+      onHidden();
+      return undefined;
+    }
+    sheetRef.current?.forceClose();
+    const timer = setTimeout(onHidden, SHEET_ANIMATION_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen, onHidden]);
+
+  const handleAnimate = useCallback((): void => {
+    hasAppearedRef.current = true;
+  }, []);
 
   return (
     <BottomSheet
@@ -84,6 +100,7 @@ export function SheetFrame({
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      onAnimate={handleAnimate}
       onClose={onDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">

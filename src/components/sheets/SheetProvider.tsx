@@ -10,7 +10,7 @@ import {
 import { Keyboard, View } from 'react-native';
 
 import { useBackHandler } from '../../hooks/useBackHandler';
-import { SHEET_ANIMATION_MS, SheetFrame } from './SheetFrame';
+import { SheetFrame } from './SheetFrame';
 
 type RenderSheet<Result> = (close: (result?: Result) => void) => ReactNode;
 
@@ -27,6 +27,7 @@ interface SheetEntry {
   content: ReactNode;
   isOpen: boolean;
   dismiss: () => void;
+  remove: () => void;
 }
 
 export const SheetContext = createContext<SheetController | null>(null);
@@ -47,10 +48,6 @@ export function SheetProvider({
     setSheets(all =>
       all.map(sheet => (sheet.id === id ? { ...sheet, isOpen: false } : sheet)),
     );
-    setTimeout(
-      () => setSheets(all => all.filter(sheet => sheet.id !== id)),
-      SHEET_ANIMATION_MS,
-    );
   }, []);
 
   const controller = useMemo<SheetController>(
@@ -63,10 +60,15 @@ export function SheetProvider({
             resolve(result);
           });
           const dismiss = (): void => close();
+          const remove = (): void =>
+            setSheets(all => all.filter(sheet => sheet.id !== id));
           const content = renderSheet(close);
           Keyboard.dismiss();
           dismissersRef.current.set(id, dismiss);
-          setSheets(all => [...all, { id, content, isOpen: true, dismiss }]);
+          setSheets(all => [
+            ...all,
+            { id, content, isOpen: true, dismiss, remove },
+          ]);
         }),
       dismissAllSheets: () =>
         dismissersRef.current.forEach(dismiss => dismiss()),
@@ -89,12 +91,18 @@ export function SheetProvider({
       {sheets.map(sheet => (
         <View
           key={sheet.id}
+          // A flattened view would block no touch and get no escape gesture.
+          collapsable={false}
           aria-hidden={sheet !== topSheet}
           pointerEvents={sheet.isOpen ? 'auto' : 'none'}
           onAccessibilityEscape={sheet.dismiss}
           className="absolute inset-0"
         >
-          <SheetFrame isOpen={sheet.isOpen} onDismiss={sheet.dismiss}>
+          <SheetFrame
+            isOpen={sheet.isOpen}
+            onDismiss={sheet.dismiss}
+            onHidden={sheet.remove}
+          >
             {sheet.content}
           </SheetFrame>
         </View>
