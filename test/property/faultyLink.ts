@@ -1,7 +1,10 @@
 import { omit } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 
-import type { ServerRequest } from '../fakes/server/httpMessages';
+import {
+  createErrorResponse,
+  type ServerRequest,
+} from '../fakes/server/httpMessages';
 import { InProcessBackend } from '../fakes/server/inProcessBackend';
 import { FAULT_TARGETS, type NetworkFault } from './historyEvents';
 
@@ -29,6 +32,14 @@ export class FaultyLink extends InProcessBackend {
       lateRequest: () => this.holdRequests(routes, { times }),
       lateResponse: () => this.holdResponses(routes, { times }),
       serverError: () => this.failRequests(routes, 'unavailable', { times }),
+      // The phone's HTTP stack repeats a request that was already processed.
+      refusedRepeat: () =>
+        this.interceptRequests(
+          routes,
+          (_request, processRequest) =>
+            processRequest().then(() => createErrorResponse('rate_limited')),
+          { times },
+        ),
     }[type];
     this.faultRemovers.push(addFault());
   }

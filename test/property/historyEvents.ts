@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 export const FAULT_TARGETS = {
   mailWrite: /^POST \/messages/,
+  send: /^POST \/messages$/,
   upload: /^POST \/attachments/,
   changes: /^GET \/changes/,
   any: /./,
@@ -29,11 +30,13 @@ const networkFault = record({
     'lateRequest',
     'lateResponse',
     'serverError',
+    'refusedRepeat',
   ),
   target: constantFrom(
     'mailWrite',
     'mailWrite',
     'mailWrite',
+    'send',
     'upload',
     'changes',
     'any',
