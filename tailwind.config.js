@@ -8,6 +8,8 @@ const themedColors = Object.fromEntries(
 module.exports = {
   content: { relative: true, files: ['./App.tsx', './src/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
+  // NativeWind's `colorScheme.set` requires it.
+  darkMode: 'class',
   // Each weight is a font family of its own, which both platforms resolve alike.
   corePlugins: { fontWeight: false },
   theme: {

@@ -1,6 +1,6 @@
 import { mapKeys, mapValues } from 'es-toolkit';
-import { vars } from 'nativewind';
-import { createContext, type ReactNode, useContext } from 'react';
+import { colorScheme, vars } from 'nativewind';
+import { createContext, type ReactNode, useContext, useEffect } from 'react';
 import { StatusBar, useColorScheme, View } from 'react-native';
 
 import { COLORS, type ColorScheme, type Palette } from './colors';
@@ -22,6 +22,10 @@ export function ThemeProvider({
 }: ThemeProviderProps): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preference === 'system' ? systemScheme : preference;
+
+  // For what the system draws: scroll indicators, refresh spinners and menus.
+  useEffect(() => colorScheme.set(preference), [preference]);
+
   return (
     <ColorSchemeContext value={scheme}>
       <StatusBar
