@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
@@ -15,6 +15,8 @@ const SHORT_DURATION_MS = 3.5 * SECOND_MS;
 const LONG_DURATION_MS = 8 * SECOND_MS;
 /** Clears bottom bars and floating buttons. */
 const BOTTOM_OFFSET = 92;
+/** Clears the header's buttons. */
+const TOP_OFFSET = 64;
 
 interface ToastOptions {
   text: string;
@@ -66,17 +68,19 @@ export function showToast(options: ToastOptions): void {
   const needsTime = options.isError === true || options.action !== undefined;
   Toast.show({
     props: options,
+    // The library keeps a bottom toast above the keyboard only on iOS.
+    position: Keyboard.isVisible() ? 'top' : 'bottom',
     visibilityTime: needsTime ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
 }
 
 export function ToastHost(): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, top } = useSafeAreaInsets();
   return (
     <Toast
       config={TOAST_CONFIG}
       type="pill"
-      position="bottom"
+      topOffset={top + TOP_OFFSET}
       bottomOffset={bottom + BOTTOM_OFFSET}
     />
   );
