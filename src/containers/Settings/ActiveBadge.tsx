@@ -13,7 +13,7 @@ export function ActiveBadge(): ReactNode {
   const { fontScale, width } = useWindowDimensions();
   if (width / fontScale < MIN_WIDTH_FOR_LABEL) {
     return (
-      <View role="img" aria-label={t('mailboxes.active')}>
+      <View collapsable={false} role="img" aria-label={t('mailboxes.active')}>
         <Icon name="check-circle" color="success" />
       </View>
     );
