@@ -7,6 +7,7 @@ import type { Word, WordRole } from './words';
 const COSTS = {
   kind: { court: 0, authority: 1, lawyer: 2, notary: 2, firm: 3.2 },
   missingStopWord: 0.4,
+  matchedLastStopWord: 4,
   missingLastStopWord: 6,
   missingQualifier: 2,
   otherProfession: 2,
@@ -79,8 +80,12 @@ function getUnmatchedCityCost(
 function getOptionalWordCost(
   { allowsPrefix, impliedKind }: QueryWord,
   match: WordMatch | undefined,
-  { entry }: SearchDocument,
+  { entry, isInstitution }: SearchDocument,
 ): number {
+  // "AG Am" more likely starts Amberg than it means "Emmerich am Rhein".
+  if (isInstitution && allowsPrefix && match?.type === 'exact') {
+    return COSTS.matchedLastStopWord;
+  }
   let cost = allowsPrefix ? COSTS.missingLastStopWord : COSTS.missingStopWord;
   if (impliedKind && impliedKind !== entry.kind) {
     cost += COSTS.otherProfession;

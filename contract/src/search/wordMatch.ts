@@ -89,14 +89,16 @@ export function createWordMatcher(
   words: readonly QueryWord[],
   fuzziness: Fuzziness,
 ): (tokens: readonly Token[]) => WordMatches {
-  // A longer word has fewer tokens to choose from, so it chooses first.
-  const longestFirst = [...words].sort(
-    (a, b) => b.form.term.length - a.form.term.length,
+  // Short forms and long words have the fewest tokens to choose from.
+  const orderedWords = [...words].sort(
+    (a, b) =>
+      b.expansions.length - a.expansions.length ||
+      b.form.term.length - a.form.term.length,
   );
   return tokens => {
     const matches = new Map<QueryWord, WordMatch>();
     const usedTokens: Token[] = [];
-    for (const word of longestFirst) {
+    for (const word of orderedWords) {
       const match =
         findBestMatch(word, tokens, usedTokens, 'none') ??
         findBestMatch(

@@ -179,6 +179,23 @@ test('a court in another city is never offered', () => {
   ).toEqual([]);
 });
 
+test('"Oder" is not taken for a mistyped start of Oberlandesgericht', () => {
+  const court = createCourt('Oberlandesgericht Frankfurt am Main');
+
+  expect(rankNames('OLG Frankfurt Oder', [court])).toEqual([]);
+});
+
+test('a particle at the end may be an unfinished town', () => {
+  const names = ['Amtsgericht Amberg', 'Amtsgericht Linz am Rhein'];
+
+  expect(
+    rankNames(
+      'AG Am',
+      names.map(name => createCourt(name)),
+    ),
+  ).toEqual(names);
+});
+
 describe('countConfusableCourts', () => {
   test('counts courts that differ by a numeral', () => {
     expect(countConfusableCourts(MUNICH_COURTS)).toBe(2);

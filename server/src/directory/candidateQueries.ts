@@ -60,14 +60,12 @@ export function buildNarrowQueries(words: readonly QueryWord[]): TsQuery[] {
   const requiredWords = words.filter(word => word.necessity === 'required');
   const keywords = words.filter(word => word.necessity !== 'optional');
   const literalQuery = buildLiteralQuery(keywords);
+  const institutionQuery = matchKinds(['court', 'authority']);
   const wholeNameWords = keywords.map(matchWholeNameWord);
   const nameWordStarts = keywords.map(matchNameWordStart);
   const impliedKinds = words.flatMap(word => word.impliedKind ?? []);
   const queries = [
-    matchAll([
-      buildLiteralQuery(requiredWords),
-      matchKinds(['court', 'authority']),
-    ]),
+    matchAll([buildLiteralQuery(requiredWords), institutionQuery]),
     matchAll(wholeNameWords),
     matchAll(nameWordStarts),
     ...impliedKinds.map(kind => matchAll([literalQuery, matchKinds([kind])])),
@@ -82,7 +80,8 @@ export function buildNarrowQueries(words: readonly QueryWord[]): TsQuery[] {
     );
   }
   if (words.length > requiredWords.length) {
-    queries.push(buildLiteralQuery(words));
+    const completeQuery = buildLiteralQuery(words);
+    queries.push(completeQuery, matchAll([completeQuery, institutionQuery]));
   }
   return queries;
 }

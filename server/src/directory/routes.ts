@@ -50,7 +50,7 @@ export const directoryRoutes: RoutePlugin = async (app, { context }) => {
       reply.header('etag', etag);
       // The header may hold a list, and a compressing proxy prepends "W/".
       return request.headers['if-none-match']?.includes(etag)
-        ? reply.code(304).send()
+        ? reply.code(304).send(undefined)
         : courts;
     },
   );
