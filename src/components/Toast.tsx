@@ -24,10 +24,14 @@ interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function ToastPill({ text, isError, action }: ToastOptions): ReactNode {
   useAnnouncement(text);
   const handleAction = (): void => {
-    Toast.hide();
+    hideToast();
     action?.onPress();
   };
   return (

@@ -10,6 +10,7 @@ import {
 import { Keyboard, View } from 'react-native';
 
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { hideToast } from '../Toast';
 import { SheetFrame } from './SheetFrame';
 
 type RenderSheet<Result> = (close: (result?: Result) => void) => ReactNode;
@@ -64,6 +65,8 @@ export function SheetProvider({
             setSheets(all => all.filter(sheet => sheet.id !== id));
           const content = renderSheet(close);
           Keyboard.dismiss();
+          // A toast would cover the sheet's buttons.
+          hideToast();
           dismissersRef.current.set(id, dismiss);
           setSheets(all => [
             ...all,

@@ -3,6 +3,7 @@ import { Button } from 'react-native';
 
 import { SheetProvider } from '../../../src/components/sheets/SheetProvider';
 import { useSheets } from '../../../src/components/sheets/useSheets';
+import { showToast, ToastHost } from '../../../src/components/Toast';
 
 function OpenButton() {
   const { showSheet } = useSheets();
@@ -17,19 +18,27 @@ function querySheetContent() {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  render(<OpenButton />, { wrapper: SheetProvider });
-  fireEvent.press(screen.getByText('Open'));
+  render(
+    <>
+      <SheetProvider>
+        <OpenButton />
+      </SheetProvider>
+      <ToastHost />
+    </>,
+  );
 });
 
 afterEach(() => jest.useRealTimers());
 
 test('a sheet that is closed before it appears is unmounted at once', () => {
+  fireEvent.press(screen.getByText('Open'));
   fireEvent.press(screen.getByText('Close'));
 
   expect(querySheetContent()).toBeNull();
 });
 
 test('a visible sheet is unmounted only after its closing animation', () => {
+  fireEvent.press(screen.getByText('Open'));
   fireEvent(
     screen.UNSAFE_getByProps({ enablePanDownToClose: true }),
     'animate',
@@ -40,4 +49,13 @@ test('a visible sheet is unmounted only after its closing animation', () => {
   act(() => jest.advanceTimersByTime(1_000));
 
   expect(querySheetContent()).toBeNull();
+});
+
+test('opening a sheet hides the toast', () => {
+  act(() => showToast({ text: 'Moved to Trash' }));
+  expect(screen.getByText('Moved to Trash')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByText('Open'));
+
+  expect(screen.queryByText('Moved to Trash')).toBeNull();
 });
