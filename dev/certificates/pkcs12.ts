@@ -7,7 +7,7 @@ import { type Credentials, encodeDer } from './certificates';
 const { Class, Type } = forge.asn1;
 type Asn1 = forge.asn1.Asn1;
 
-const ITERATION_COUNT = 2048;
+const OPENSSL_ITERATION_COUNT = 2048;
 const SHA256_OID = '2.16.840.1.101.3.4.2.1';
 const SHA256_BYTES = 32;
 /** The diversifier of RFC 7292, appendix B.3, that derives a MAC key. */
@@ -17,19 +17,24 @@ interface Pkcs12Options {
   /** `current` is AES-256 with SHA-256; `legacy` is 3DES with SHA-1. */
   format?: 'current' | 'legacy';
   chainPems?: string[];
+  iterationCount?: number;
 }
 
 function createAsn1(type: forge.asn1.Type, value: string | Asn1[]): Asn1 {
   return forge.asn1.create(Class.UNIVERSAL, type, Array.isArray(value), value);
 }
 
-function createMacData(authenticatedBytes: string, pin: string): Asn1 {
+function createMacData(
+  authenticatedBytes: string,
+  pin: string,
+  iterationCount: number,
+): Asn1 {
   const salt = randomBytes(8).toString('binary');
   const key = forge.pkcs12.generateKey(
     pin,
     forge.util.createBuffer(salt),
     MAC_KEY_ID,
-    ITERATION_COUNT,
+    iterationCount,
     SHA256_BYTES,
     forge.md.sha256.create(),
   );
@@ -45,7 +50,7 @@ function createMacData(authenticatedBytes: string, pin: string): Asn1 {
     createAsn1(Type.OCTETSTRING, salt),
     createAsn1(
       Type.INTEGER,
-      forge.asn1.integerToDer(ITERATION_COUNT).getBytes(),
+      forge.asn1.integerToDer(iterationCount).getBytes(),
     ),
   ]);
 }
@@ -53,7 +58,11 @@ function createMacData(authenticatedBytes: string, pin: string): Asn1 {
 export function createPkcs12(
   credentials: Credentials,
   pin: string,
-  { format = 'current', chainPems = [] }: Pkcs12Options = {},
+  {
+    format = 'current',
+    chainPems = [],
+    iterationCount = OPENSSL_ITERATION_COUNT,
+  }: Pkcs12Options = {},
 ): Buffer {
   const key = forge.pki.privateKeyFromPem(credentials.privateKeyPem);
   const certificates = [credentials.certificatePem, ...chainPems].map(pem =>
@@ -61,7 +70,10 @@ export function createPkcs12(
   );
   if (format === 'legacy') {
     return encodeDer(
-      forge.pkcs12.toPkcs12Asn1(key, certificates, pin, { algorithm: '3des' }),
+      forge.pkcs12.toPkcs12Asn1(key, certificates, pin, {
+        algorithm: '3des',
+        count: iterationCount,
+      }),
     );
   }
 
@@ -70,7 +82,7 @@ export function createPkcs12(
   const options = {
     algorithm: 'aes256',
     prfAlgorithm: 'sha256',
-    count: ITERATION_COUNT,
+    count: iterationCount,
     useMac: false,
   } as const;
   const [version, contentInfo] = forge.pkcs12.toPkcs12Asn1(
@@ -81,6 +93,10 @@ export function createPkcs12(
   ).value as [Asn1, Asn1];
   const [, content] = contentInfo.value as [Asn1, Asn1];
   const [authenticatedSafe] = content.value as [Asn1];
-  const macData = createMacData(authenticatedSafe.value as string, pin);
+  const macData = createMacData(
+    authenticatedSafe.value as string,
+    pin,
+    iterationCount,
+  );
   return encodeDer(createAsn1(Type.SEQUENCE, [version, contentInfo, macData]));
 }

@@ -39,6 +39,9 @@ export function createTransferCode(
   mailbox: FakeMailbox,
   credentials = registerCertificate(mailbox),
 ): Promise<string> {
-  const pkcs12 = createPkcs12(credentials, CERTIFICATE_PIN);
+  // The usual count would dominate the duration of every test that enrols.
+  const pkcs12 = createPkcs12(credentials, CERTIFICATE_PIN, {
+    iterationCount: 2,
+  });
   return server.createTransferCode(mailbox.safeId, pkcs12);
 }

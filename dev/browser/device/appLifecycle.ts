@@ -4,7 +4,7 @@ import type {
 } from '../../../src/device/appLifecycle';
 import { createObservableValue } from '../observableValue';
 
-export const lifecycleState = createObservableValue<LifecycleState>('active');
+const lifecycleState = createObservableValue<LifecycleState>('active');
 
 document.addEventListener('visibilitychange', () =>
   lifecycleState.set(document.hidden ? 'background' : 'active'),
