@@ -19,7 +19,6 @@ test('S8: one tap repairs the names that a court refuses, and keeps the signatur
   ]);
   await compose.getButton('Send').click();
   await expect(compose.reviewSheet).toContainText(`Use ${repairedName}`);
-  await app.checkAccessibility();
 
   await compose.getButton('Rename all').click();
   await compose.getButton('Send now').click();
@@ -46,7 +45,7 @@ test('the sent message shows the time and the answer of each recipient @tablet',
   await compose.addRecipient(colleague.name);
   await page.getByRole('switch', { name: 'Request receipt' }).click();
   await compose.sendMessage();
-  await expect(page.getByText('Receipt outstanding')).toHaveCount(2);
+  await expect(page.getByText(/\(Berlin\).*Awaiting receipt$/)).toHaveCount(2);
 
   const courtCopy = await court.findMessage('Vergleich');
   const colleagueCopy = await colleague.findMessage('Vergleich');

@@ -18,13 +18,13 @@ export function Badge({ tone, icon, label, className }: BadgeProps): ReactNode {
   return (
     <View
       className={clsx(
-        'max-w-full flex-row items-center gap-1 rounded-full px-2 py-[3px]',
+        'max-w-full flex-row items-center gap-1 rounded-xl px-2 py-[3px]',
         background,
         className,
       )}
     >
       <Icon name={icon} size={14} color={color} />
-      <Text size="xs" weight="bold" color={color} className="shrink">
+      <Text size="xs" weight="bold" color={color} className="min-w-0 shrink">
         {label}
       </Text>
     </View>

@@ -64,7 +64,7 @@ export function Button({
             size={isLarge ? 'base' : 'sm'}
             weight="extrabold"
             color={color}
-            className="shrink text-center"
+            className="min-w-0 shrink text-center"
           >
             {label}
           </Text>

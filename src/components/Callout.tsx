@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -6,6 +7,13 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon, type IconName } from '../styles/Icon';
 import { Text } from '../styles/Text';
 import { type Tone, TONES } from '../styles/tones';
+import { Button } from './Button';
+
+interface CalloutAction {
+  label: string;
+  isBusy?: boolean;
+  onPress: () => void;
+}
 
 interface CalloutProps {
   tone: Tone;
@@ -16,7 +24,8 @@ interface CalloutProps {
   onPress?: () => void;
   /** Announces the callout when it appears or its text changes. */
   isAlert?: boolean;
-  /** Buttons under the text; not together with `onPress`. */
+  /** Buttons under the text, skipping `false`; not together with `onPress`. */
+  actions?: readonly (CalloutAction | false)[];
   children?: ReactNode;
   className?: string;
 }
@@ -29,12 +38,14 @@ export function Callout({
   text,
   onPress,
   isAlert = false,
+  actions = [],
   children,
   className,
 }: CalloutProps): ReactNode {
-  useAnnouncement(isAlert ? [title, text].filter(Boolean).join('. ') : null);
+  useAnnouncement(isAlert ? compact([title, text]).join('. ') : null);
   const { background, color } = TONES[tone];
   const classes = clsx('gap-3 rounded-2xl px-4 py-3', background, className);
+  const buttons = compact(actions);
   const content = (
     <View className="flex-row items-center gap-3">
       <Icon name={icon} color={color} />
@@ -67,6 +78,19 @@ export function Callout({
   return (
     <View role={isAlert ? 'alert' : undefined} className={classes}>
       {content}
+      {buttons.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {buttons.map(button => (
+            <Button
+              key={button.label}
+              {...button}
+              variant="secondary"
+              size="small"
+              className="max-w-full grow"
+            />
+          ))}
+        </View>
+      )}
       {children}
     </View>
   );

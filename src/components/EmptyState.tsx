@@ -1,10 +1,13 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { IconName } from '../styles/Icon';
 import { Text } from '../styles/Text';
 import type { Tone } from '../styles/tones';
+import { Button } from './Button';
 import { Illustration } from './Illustration';
 
 interface EmptyStateProps {
@@ -13,7 +16,11 @@ interface EmptyStateProps {
   text?: string;
   /** `danger` marks an error, which is also announced. */
   tone?: Tone;
-  /** Buttons, such as a retry. */
+  /** A virtualized list cannot centre its content, so this adds a top margin. */
+  isInList?: boolean;
+  /** Adds a "Try again" button. */
+  onRetry?: () => void;
+  isRetrying?: boolean;
   children?: ReactNode;
 }
 
@@ -23,11 +30,20 @@ export function EmptyState({
   title,
   text,
   tone = 'attention',
+  isInList = false,
+  onRetry,
+  isRetrying,
   children,
 }: EmptyStateProps): ReactNode {
+  const { t } = useTranslation();
   useAnnouncement(tone === 'danger' ? title : null);
   return (
-    <View className="w-full max-w-[420px] grow items-center justify-center gap-4 self-center px-6 py-8">
+    <View
+      className={clsx(
+        'w-full max-w-[420px] grow items-center justify-center gap-4 self-center px-6 py-8',
+        isInList && 'mt-16',
+      )}
+    >
       <Illustration icon={icon} tone={tone} />
       <View className="gap-1 self-stretch">
         <Text role="heading" size="base" weight="bold" className="text-center">
@@ -39,6 +55,15 @@ export function EmptyState({
           </Text>
         )}
       </View>
+      {onRetry && (
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('common.retry')}
+          isBusy={isRetrying}
+          onPress={onRetry}
+        />
+      )}
       {children}
     </View>
   );

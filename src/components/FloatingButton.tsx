@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../styles/Icon';
 import { Text } from '../styles/Text';
+import { useTheme } from '../styles/ThemeProvider';
 
 const styles = StyleSheet.create({
   shadow: { boxShadow: '0 4px 12px rgba(0, 0, 0, 0.2)' },
@@ -28,6 +29,9 @@ export function FloatingButton({
 }: FloatingButtonProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const color = variant === 'primary' ? 'black' : 'ink';
+  // The shadow is invisible in the dark theme, so the fill sets the button off.
+  const secondaryFill =
+    useTheme().scheme === 'dark' ? 'bg-inset' : 'bg-surface';
   return (
     <View
       className="absolute bottom-4 right-4 rounded-full"
@@ -39,7 +43,9 @@ export function FloatingButton({
         onPress={() => onPress()}
         className={clsx(
           'min-h-14 min-w-14 flex-row items-center justify-center gap-2 rounded-full active:opacity-70',
-          variant === 'primary' ? 'bg-accent' : 'border border-line bg-surface',
+          variant === 'primary'
+            ? 'bg-accent'
+            : ['border border-line', secondaryFill],
           showsLabel && 'px-5',
         )}
       >

@@ -7,6 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../styles/Text';
 import { IconButton } from './IconButton';
 
+/** Larger, the buttons would leave only a few letters of the title. */
+const MAX_TITLE_FONT_SCALE = 1.4;
+
 interface HeaderProps {
   title?: string;
   subtitle?: string;
@@ -56,7 +59,13 @@ export function Header({
         <View className="flex-1">
           {content}
           {title !== undefined && (
-            <Text role="heading" size="lg" weight="semibold" numberOfLines={1}>
+            <Text
+              role="heading"
+              size="lg"
+              weight="semibold"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            >
               {title}
             </Text>
           )}

@@ -27,7 +27,7 @@ export function RecipientChip({
         name={kind === 'court' ? 'bank-outline' : 'account-outline'}
         size={16}
       />
-      <Text weight="bold" className="shrink py-1.5 pl-1.5">
+      <Text weight="bold" className="min-w-0 shrink py-1.5 pl-1.5">
         {name}
       </Text>
       <IconButton

@@ -21,10 +21,10 @@ import {
   downloadFile,
   selectFileState,
 } from '../../reducers/attachments';
-import { Icon } from '../../styles/Icon';
 import { Text } from '../../styles/Text';
 import { IconButton } from '../IconButton';
 import { ProgressBar } from '../ProgressBar';
+import { SelectionMark } from '../SelectionMark';
 import { FileIcon } from './FileIcon';
 import { useRowStatus } from './useRowStatus';
 
@@ -146,12 +146,7 @@ export function AttachmentRow({
             </View>
           )}
         </View>
-        {isSelecting && (
-          <Icon
-            name={isSelected ? 'check-circle' : 'circle-outline'}
-            color={isSelected ? 'info' : 'muted'}
-          />
-        )}
+        {isSelecting && <SelectionMark isSelected={isSelected} />}
       </Pressable>
       {!isSelecting && (
         <RowButtons

@@ -24,7 +24,7 @@ export function FileSelectionBar({
     <ListBar closeLabel={t('attachments.selection.end')} onClose={onClose}>
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Text weight="bold">
-          {t('attachments.selection.count', { count: selectedCount })}
+          {t('common.selectedCount', { count: selectedCount })}
         </Text>
         <Button
           size="small"

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCertificateStatus } from '../../hooks/useCertificateStatus';
@@ -8,7 +7,6 @@ import { useFormats } from '../../hooks/useFormats';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { Account } from '../../models/account';
 import { refreshMailbox } from '../../reducers/mail';
-import { Button } from '../Button';
 import { Callout } from '../Callout';
 
 const ADVICE_KEYS = {
@@ -50,32 +48,22 @@ export function CertificateCallout({
         date: formatDateTime(account.certificateExpiry),
       })}
       isAlert={tone === 'danger'}
-    >
-      <View className="flex-row flex-wrap gap-2">
-        {kind === 'reauthentication_failed' && (
-          <Button
-            variant="secondary"
-            size="small"
-            label={t('common.retry')}
-            isBusy={isRetrying}
-            onPress={() => void handleRetry()}
-            className="max-w-full grow"
-          />
-        )}
-        <Button
-          variant="secondary"
-          size="small"
-          label={t(
+      actions={[
+        kind === 'reauthentication_failed' && {
+          label: t('common.retry'),
+          isBusy: isRetrying,
+          onPress: () => void handleRetry(),
+        },
+        {
+          label: t(
             kind === 'certificate_lost'
               ? 'mailboxes.setUpAgain'
               : 'mailboxes.replaceCertificate',
-          )}
-          onPress={() =>
-            navigation.navigate('Scanner', { replacedAccountId: account.id })
-          }
-          className="max-w-full grow"
-        />
-      </View>
-    </Callout>
+          ),
+          onPress: () =>
+            navigation.navigate('Scanner', { replacedAccountId: account.id }),
+        },
+      ]}
+    />
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useErrorToast } from '../../hooks/useErrorToast';
@@ -9,7 +8,6 @@ import {
   discardLostAccounts,
   selectLostAccountCount,
 } from '../../reducers/accounts';
-import { Button } from '../Button';
 import { Callout } from '../Callout';
 
 /** Renders nothing unless the secure store lost the data key of a mailbox. */
@@ -30,23 +28,16 @@ export function LostMailboxesCallout(): ReactNode {
       title={t('mailboxes.lost.title', { count: lostAccountCount })}
       text={t('mailboxes.lost.text')}
       isAlert
-    >
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          variant="secondary"
-          size="small"
-          label={t('mailboxes.setUpAgain')}
-          onPress={() => navigation.navigate('Scanner')}
-          className="max-w-full grow"
-        />
-        <Button
-          variant="secondary"
-          size="small"
-          label={t('mailboxes.lost.dismiss')}
-          onPress={() => void dispatch(discardLostAccounts()).catch(showError)}
-          className="max-w-full grow"
-        />
-      </View>
-    </Callout>
+      actions={[
+        {
+          label: t('mailboxes.setUpAgain'),
+          onPress: () => navigation.navigate('Scanner'),
+        },
+        {
+          label: t('common.dismiss'),
+          onPress: () => void dispatch(discardLostAccounts()).catch(showError),
+        },
+      ]}
+    />
   );
 }

@@ -33,13 +33,13 @@ export function SwitcherRow({
 
   const unreadText =
     unreadCount > 0
-      ? t('mailboxes.unread', { count: unreadCount })
+      ? t('folders.unreadCount', { count: unreadCount })
       : t('mailboxes.nothingUnread');
   const badges = compact<ComponentProps<typeof Badge> | false>([
     openReceiptCount > 0 && {
       tone: 'attention',
       icon: 'clock-outline',
-      label: t('mailboxes.openReceipts', { count: openReceiptCount }),
+      label: t('receipts.toAnswer', { count: openReceiptCount }),
     },
     notSentCount > 0 && {
       tone: 'danger',

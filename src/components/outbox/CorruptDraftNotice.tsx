@@ -5,7 +5,6 @@ import { useActiveAccount } from '../../hooks/useActiveAccount';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { dismissCorruptDraft, selectOutboxItem } from '../../reducers/outbox';
-import { Button } from '../Button';
 import { Callout } from '../Callout';
 
 export function CorruptDraftNotice({
@@ -34,13 +33,7 @@ export function CorruptDraftNotice({
       text={t(`compose.corrupt.${lostPart}Text`, {
         subject: subject?.trim() ? subject : t('common.noSubject'),
       })}
-    >
-      <Button
-        variant="secondary"
-        size="small"
-        label={t('compose.corrupt.dismiss')}
-        onPress={handleDismiss}
-      />
-    </Callout>
+      actions={[{ label: t('common.dismiss'), onPress: handleDismiss }]}
+    />
   );
 }

@@ -21,15 +21,6 @@ export function DraftList(): ReactNode {
     state => selectOutbox(state, accountId).corruptDraftIds,
   );
 
-  if (drafts.length === 0 && corruptDraftIds.length === 0) {
-    return (
-      <EmptyState
-        icon="file-edit-outline"
-        title={t('compose.drafts.emptyTitle')}
-        text={t('compose.drafts.emptyText')}
-      />
-    );
-  }
   return (
     <FlashList
       data={drafts}
@@ -53,6 +44,14 @@ export function DraftList(): ReactNode {
             </View>
           ))}
         </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          isInList
+          icon="file-edit-outline"
+          title={t('messages.empty.all.title')}
+          text={t('compose.drafts.emptyText')}
+        />
       }
       ListFooterComponent={<BottomSpacer hasFloatingButton />}
     />

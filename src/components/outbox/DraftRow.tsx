@@ -14,11 +14,11 @@ import {
   type OutboxItem,
 } from '../../models/outbox';
 import { discardDraft } from '../../reducers/outbox';
-import { Icon } from '../../styles/Icon';
 import { Text } from '../../styles/Text';
 import { Avatar } from '../Avatar';
 import { Badge } from '../Badge';
 import { IconButton } from '../IconButton';
+import { RowDetail } from '../RowDetail';
 import { useSheets } from '../sheets/useSheets';
 import { STATUS_STYLES } from './statusStyles';
 import { useDraftSummary } from './useDraftSummary';
@@ -44,12 +44,11 @@ export function DraftRow({ item }: { item: OutboxItem }): ReactNode {
   const time = formatDateTime(item.updatedAt);
   const [firstRecipient] = item.draft.recipients;
   const count = item.attachments.length;
-  const formattedCount = formatNumber(count);
   const label = [
     statusLabel,
     recipientNames,
     subject,
-    count > 0 && t('compose.files.count', { count, formattedCount }),
+    count > 0 && t('attachments.count', { count }),
     time,
     ...errorTexts,
   ];
@@ -90,16 +89,9 @@ export function DraftRow({ item }: { item: OutboxItem }): ReactNode {
             <Text numberOfLines={1}>{subject}</Text>
           </View>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            <Text size="xs" color="muted">
-              {time}
-            </Text>
+            <RowDetail text={time} />
             {count > 0 && (
-              <View className="flex-row items-center">
-                <Icon name="paperclip" size={14} color="muted" />
-                <Text size="xs" color="muted">
-                  {formattedCount}
-                </Text>
-              </View>
+              <RowDetail icon="paperclip" text={formatNumber(count)} />
             )}
             <Badge
               {...STATUS_STYLES[status]}

@@ -49,15 +49,13 @@ export function RecipientDelivery({
         )}
         {ackReceivedOn ? (
           <Text>
-            {t('compose.delivery.receivedOn', {
+            {t('receipts.receivedOn', {
               date: formatDate(ackReceivedOn),
             })}
           </Text>
         ) : null}
         {ackRejectReason ? (
-          <Text>
-            {t('compose.delivery.reason', { reason: ackRejectReason })}
-          </Text>
+          <Text>{t('receipts.rejectedFor', { reason: ackRejectReason })}</Text>
         ) : null}
       </View>
     </View>

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { DownloadProgress } from '../../components/attachments/DownloadProgress';
 import { FileIcon } from '../../components/attachments/FileIcon';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
@@ -78,15 +77,9 @@ export function PreviewFailure({
         tone={isOffline ? 'info' : 'danger'}
         title={t(`attachments.failures.${failure}.title`)}
         text={t(`attachments.failures.${failure}.text`)}
-      >
-        <Button
-          variant="secondary"
-          size="small"
-          label={t('common.retry')}
-          isBusy={isRetrying}
-          onPress={onRetry}
-        />
-      </EmptyState>
+        isRetrying={isRetrying}
+        onRetry={onRetry}
+      />
     </ScrollBody>
   );
 }

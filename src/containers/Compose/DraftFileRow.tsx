@@ -37,7 +37,8 @@ export function DraftFileRow({
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const accountId = useActiveAccount().id;
-  const size = sizeBytes > 0 ? formatSize(sizeBytes) : t('compose.files.empty');
+  const size =
+    sizeBytes > 0 ? formatSize(sizeBytes) : t('attachments.row.empty');
   const details = forwardedFrom ? t('compose.files.forwarded', { size }) : size;
 
   const handlePreview = (): void =>

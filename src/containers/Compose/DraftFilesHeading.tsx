@@ -20,7 +20,7 @@ export const DraftFilesHeading = memo(function DraftFilesHeading({
   attachments: readonly DraftAttachment[];
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber, formatSize } = useFormats();
+  const { formatSize } = useFormats();
   const { limits, limitTexts } = useSendLimits();
   const count = attachments.length;
   if (count === 0) {
@@ -30,10 +30,7 @@ export const DraftFilesHeading = memo(function DraftFilesHeading({
   return (
     <View className="gap-1">
       <SectionLabel
-        label={t('compose.files.count', {
-          count,
-          formattedCount: formatNumber(count),
-        })}
+        label={t('attachments.count', { count })}
         trailing={
           <Text size="xs" color="muted">
             {t('compose.files.sizeOfTotal', {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { CorruptDraftNotice } from '../../components/outbox/CorruptDraftNotice';
 import { STATUS_STYLES } from '../../components/outbox/statusStyles';
@@ -55,14 +54,10 @@ export function DraftNotices({ item }: { item: EditorItem }): ReactNode {
           isAlert
           title={t('compose.saveFailure.title')}
           text={t(`compose.saveFailure.${saveFailure}`)}
-        >
-          <Button
-            variant="secondary"
-            size="small"
-            label={t('compose.saveFailure.retry')}
-            onPress={handleSave}
-          />
-        </Callout>
+          actions={[
+            { label: t('compose.saveFailure.retry'), onPress: handleSave },
+          ]}
+        />
       )}
       {isCorrupt && <CorruptDraftNotice draftId={draftId} />}
     </>

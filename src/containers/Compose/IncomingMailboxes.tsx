@@ -6,11 +6,11 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { MailboxAvatar } from '../../components/mailboxes/MailboxAvatar';
 import { SectionLabel } from '../../components/SectionLabel';
+import { SelectionMark } from '../../components/SelectionMark';
 import { useActiveAccount } from '../../hooks/useActiveAccount';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectAccounts, switchAccount } from '../../reducers/accounts';
-import { Icon } from '../../styles/Icon';
 
 /** Choosing a mailbox activates it. Renders nothing if there is only one. */
 export function IncomingMailboxes(): ReactNode {
@@ -41,12 +41,7 @@ export function IncomingMailboxes(): ReactNode {
                 aria-checked={isActive}
                 leading={<MailboxAvatar account={account} />}
                 title={account.displayName}
-                trailing={
-                  <Icon
-                    name={isActive ? 'radiobox-marked' : 'radiobox-blank'}
-                    color={isActive ? 'ink' : 'muted'}
-                  />
-                }
+                trailing={<SelectionMark isSelected={isActive} />}
                 onPress={() => handleSelect(account.id)}
               />
             );

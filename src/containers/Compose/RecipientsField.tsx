@@ -63,7 +63,7 @@ export const RecipientsField = memo(function RecipientsField({
               className="min-h-11 flex-1 justify-center active:opacity-50"
             >
               <Text size="base" color="muted">
-                {t('compose.fields.searchDirectory')}
+                {t('directory.searchLabel')}
               </Text>
             </Pressable>
           )}

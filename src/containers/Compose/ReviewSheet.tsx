@@ -119,16 +119,14 @@ export function ReviewSheet({ draftId, onClose }: ReviewSheetProps): ReactNode {
           tone="info"
           icon="information-outline"
           text={t('compose.review.appealNote', { name: court.displayName })}
-        >
-          <Button
-            variant="secondary"
-            size="small"
-            label={t('compose.review.changeRecipient')}
-            onPress={() =>
-              onClose({ type: 'changeRecipient', safeId: court.safeId })
-            }
-          />
-        </Callout>
+          actions={[
+            {
+              label: t('compose.review.changeRecipient'),
+              onPress: () =>
+                onClose({ type: 'changeRecipient', safeId: court.safeId }),
+            },
+          ]}
+        />
       )}
       <FileReview item={item} />
       {isOffline && (

@@ -164,7 +164,7 @@ export function CertificatePinScreen({
         <Card>
           <ListRow
             leading={<Avatar icon="certificate-outline" tone="attention" />}
-            title={t('mailboxes.safeId')}
+            title={t('common.safeId')}
             subtitle={target?.safeId}
           />
         </Card>

@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useIsCovered } from '../../hooks/useIsCovered';
@@ -33,13 +32,8 @@ export function CodeScanner({
           icon="camera-off-outline"
           title={t('onboarding.scanner.unavailableTitle')}
           text={t('onboarding.scanner.unavailableText')}
-        >
-          <Button
-            label={t('common.retry')}
-            onPress={() => setIsUnavailable(false)}
-            className="self-stretch"
-          />
-        </EmptyState>
+          onRetry={() => setIsUnavailable(false)}
+        />
       </ScrollBody>
     );
   }

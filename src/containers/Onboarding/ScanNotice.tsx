@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import type { ScanStatus } from './useCodeScan';
 
@@ -24,14 +23,13 @@ export function ScanNotice({
         icon="information-outline"
         title={t('onboarding.scanner.alreadyAdded')}
         text={status.account.displayName}
-      >
-        <Button
-          variant="secondary"
-          size="small"
-          label={t('mailboxes.replaceCertificate')}
-          onPress={() => onRepeatCheck(status.account.id)}
-        />
-      </Callout>
+        actions={[
+          {
+            label: t('mailboxes.replaceCertificate'),
+            onPress: () => onRepeatCheck(status.account.id),
+          },
+        ]}
+      />
     );
   }
   if (status.type !== 'failed') {
@@ -44,15 +42,9 @@ export function ScanNotice({
       tone="danger"
       icon="alert-circle-outline"
       text={t(`onboarding.failures.${status.failure}`)}
-    >
-      {canRetry && (
-        <Button
-          variant="secondary"
-          size="small"
-          label={t('common.retry')}
-          onPress={onRepeatCheck}
-        />
-      )}
-    </Callout>
+      actions={[
+        canRetry && { label: t('common.retry'), onPress: onRepeatCheck },
+      ]}
+    />
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { LabeledValue } from '../../components/LabeledValue';
 import { ListRow } from '../../components/ListRow';
 import { CertificateCallout } from '../../components/mailboxes/CertificateCallout';
 import { MailboxAvatar } from '../../components/mailboxes/MailboxAvatar';
@@ -14,27 +14,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { Account } from '../../models/account';
 import { selectActiveAccount, switchAccount } from '../../reducers/accounts';
 import { selectMail } from '../../reducers/mail';
-import { Text } from '../../styles/Text';
 import { ActiveBadge } from './ActiveBadge';
-
-function DetailRow({
-  label,
-  value,
-}: {
-  label: string;
-  value: string;
-}): ReactNode {
-  return (
-    <View accessible className="px-4 py-3">
-      <Text size="xs" color="muted">
-        {label}
-      </Text>
-      <Text selectable weight="bold">
-        {value}
-      </Text>
-    </View>
-  );
-}
 
 export function MailboxDetails({ account }: { account: Account }): ReactNode {
   const { t } = useTranslation();
@@ -58,16 +38,16 @@ export function MailboxDetails({ account }: { account: Account }): ReactNode {
           leading={<MailboxAvatar account={account} />}
           trailing={isActive && <ActiveBadge />}
         />
-        <DetailRow
+        <LabeledValue
           label={t('settings.mailbox.owner')}
           value={account.ownerName}
         />
-        <DetailRow
-          label={t('mailboxes.safeId')}
+        <LabeledValue
+          label={t('common.safeId')}
           value={account.mailboxSafeId}
         />
         {lastSyncAt !== null && (
-          <DetailRow
+          <LabeledValue
             label={t('settings.mailbox.lastSyncAt')}
             value={formatDateTime(lastSyncAt)}
           />
@@ -83,11 +63,11 @@ export function MailboxDetails({ account }: { account: Account }): ReactNode {
       <SectionLabel label={t('settings.mailbox.certificate')} />
       <CertificateCallout account={account} />
       <Card>
-        <DetailRow
+        <LabeledValue
           label={t('settings.mailbox.validUntil')}
           value={formatDateTime(account.certificateExpiry)}
         />
-        <DetailRow
+        <LabeledValue
           label={t('settings.mailbox.fingerprint')}
           value={account.certificateFingerprint}
         />

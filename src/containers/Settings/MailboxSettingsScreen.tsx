@@ -25,8 +25,8 @@ function RemoveMailboxCard({ account }: { account: Account }): ReactNode {
 
   const handleRemove = async (): Promise<void> => {
     const isConfirmed = await askConfirmation({
-      title: t('settings.mailbox.removeTitle', { name: account.displayName }),
-      text: t('settings.mailbox.removeText'),
+      title: t('settings.mailbox.removeTitle'),
+      text: t('settings.mailbox.removeText', { name: account.displayName }),
       warning,
       confirmLabel: t('settings.mailbox.remove'),
       isDestructive: true,

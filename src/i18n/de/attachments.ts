@@ -3,11 +3,11 @@ import type { attachments as english } from '../en/attachments';
 export const attachments: typeof english = {
   count_one: '{{count}} Anhang',
   count_other: '{{count, number}} Anhänge',
-  openIn: 'Öffnen in…',
-  openAllIn: 'Alle öffnen in…',
+  openIn: 'Öffnen in …',
+  openAllIn: 'Alle öffnen in …',
   openWith: 'Öffnen mit',
   openWithHint: 'Ein PDF-Reader oder eine andere Anzeige-App',
-  openInWithSignature: 'Samt Signatur öffnen in…',
+  openInWithSignature: 'Samt Signatur öffnen in …',
   save: 'Sichern',
   saveHint: 'Eine unverschlüsselte Kopie in „Dateien“',
   saved: 'In „Dateien“ gesichert',
@@ -53,7 +53,6 @@ export const attachments: typeof english = {
   selection: {
     start: 'Dateien auswählen',
     end: 'Auswahl beenden',
-    count: '{{count, number}} ausgewählt',
   },
   opened: {
     yes: 'Geöffnet',
@@ -78,18 +77,18 @@ export const attachments: typeof english = {
   preview: {
     position: 'Datei {{number, number}} von {{total, number}}',
     actions: 'Weitere Aktionen für diese Datei',
-    previous: 'Vorige Datei',
+    previous: 'Vorherige Datei',
     next: 'Nächste Datei',
     zoomIn: 'Vergrößern',
     zoomOut: 'Verkleinern',
     notAvailable: 'Vorschau nicht verfügbar',
     notAvailableText:
-      'Mit „Öffnen in…“ lesen Sie die Datei in einer anderen App.',
+      'Mit „Öffnen in …“ lesen Sie die Datei in einer anderen App.',
     damaged: 'Dieses PDF ist beschädigt',
     damagedText:
-      'Eine andere App kann es vielleicht noch lesen. Versuchen Sie es mit „Öffnen in…“.',
+      'Eine andere App kann es vielleicht noch lesen. Versuchen Sie es mit „Öffnen in …“.',
     empty: 'Diese Datei ist leer',
-    emptyText: 'Sie wurde ohne Inhalt angehängt.',
+    emptyText: 'Die Datei wurde ohne Inhalt angehängt.',
   },
   pages: {
     counter: '{{page}} / {{pageCount}}',

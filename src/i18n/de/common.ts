@@ -4,14 +4,17 @@ export const common: typeof english = {
   appName: 'Siegelpost',
   back: 'Zurück',
   cancel: 'Abbrechen',
-  clearSearch: 'Suche leeren',
+  clearSearch: 'Suchtext löschen',
   close: 'Schließen',
+  dismiss: 'Ausblenden',
   loading: 'Wird geladen',
   retry: 'Erneut versuchen',
   notAvailableOffline: 'Offline nicht verfügbar',
   noSubject: '(Kein Betreff)',
   ownReference: 'Eigenes Aktenzeichen',
   otherReference: 'Fremdes Aktenzeichen',
+  safeId: 'SAFE-ID',
+  selectedCount: '{{count, number}} ausgewählt',
   kinds: {
     court: 'Gericht',
     lawyer: 'Anwalt/Anwältin',
@@ -37,7 +40,7 @@ export const common: typeof english = {
   },
   crash: {
     title: 'Diese Ansicht ist abgestürzt',
-    text: 'Ihre Nachrichten, gespeicherten Entwürfe und wartenden Antworten sind weiterhin auf diesem Gerät.',
+    text: 'Ihre Nachrichten, gespeicherten Entwürfe und wartenden Aktionen sind weiterhin auf diesem Gerät.',
     recover: 'Zurück zum Start',
   },
 };

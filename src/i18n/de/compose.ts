@@ -15,13 +15,12 @@ export const compose: typeof english = {
   fields: {
     recipients: 'An',
     addRecipient: 'Empfänger hinzufügen',
-    searchDirectory: 'Im Verzeichnis suchen',
     removeRecipient: 'Empfänger {{name}} entfernen',
     subject: 'Betreff',
     subjectPlaceholder: 'Worum geht es?',
     referencePlaceholder: 'Noch keines',
     body: 'Nachricht',
-    requestAck: 'Empfangsbekenntnis anfordern',
+    requestAck: 'Empfangs\u00ADbekenntnis anfordern',
   },
   fieldErrors: {
     recipientRequired: 'Fügen Sie mindestens einen Empfänger hinzu',
@@ -33,10 +32,7 @@ export const compose: typeof english = {
   },
   files: {
     none: 'Anhänge',
-    count_one: '{{formattedCount}} Anhang',
-    count_other: '{{formattedCount}} Anhänge',
     sizeOfTotal: '{{size}} von {{total}}',
-    empty: 'Leere Datei',
     forwarded: '{{size}} · weitergeleitet',
     addFiles: 'Dateien anhängen',
     addPhotos: 'Fotos anhängen',
@@ -104,7 +100,7 @@ export const compose: typeof english = {
       'Ihre Antwort geht an {{name}}. Ein Rechtsmittel ist meist beim höheren Gericht einzulegen.',
     changeRecipient: 'Empfänger ändern',
     offlineNote:
-      'Dieses Gerät scheint offline zu sein. Dann bleibt die Nachricht in den Entwürfen und wird nicht gesendet.',
+      'Dieses Gerät scheint offline zu sein. In diesem Fall bleibt die Nachricht in den Entwürfen und wird nicht gesendet.',
     confirm: 'Jetzt senden',
   },
   send: {
@@ -129,9 +125,9 @@ export const compose: typeof english = {
   sendErrors: {
     offline: 'Zum Senden ist eine Verbindung nötig',
     cancelled: 'Sie haben das Senden abgebrochen.',
-    interrupted: 'Siegelpost wurde beendet, bevor die Nachricht hinausging.',
+    interrupted: 'Siegelpost wurde beendet, bevor die Nachricht gesendet war.',
     voided:
-      'Die Nachricht hat den Server nicht erreicht. Sie können sie gefahrlos erneut senden.',
+      'Die Nachricht hat den Server nicht erreicht. Sie können sie erneut senden, ohne dass sie doppelt eingeht.',
     server_unavailable:
       'Der Server ist gerade nicht erreichbar. Senden Sie gleich noch einmal.',
     reauthentication_failed: '$t(common.errors.reauthentication_failed)',
@@ -161,26 +157,25 @@ export const compose: typeof english = {
       '{{name}} ist nicht mehr verfügbar, weil die zugehörige Nachricht gelöscht wurde. Entfernen Sie die Datei, um den Rest zu senden.',
   },
   unsentNote:
-    'Die Nachricht wurde nicht gesendet. Sie bleibt in den Entwürfen und geht erst hinaus, wenn Sie auf „Senden“ tippen.',
+    'Die Nachricht wurde nicht gesendet. Sie bleibt in den Entwürfen und wird erst gesendet, wenn Sie auf „Senden“ tippen.',
   saveFailure: {
     title: 'Dieser Entwurf ist nicht gespeichert',
     retry: 'Erneut speichern',
     disk_full:
       'Der Speicher dieses Geräts ist voll. Schaffen Sie Platz, bevor Sie Siegelpost schließen.',
     storage:
-      'Ihre letzten Änderungen gingen verloren, wenn Siegelpost jetzt beendet würde.',
+      'Wird Siegelpost jetzt beendet, gehen Ihre letzten Änderungen verloren.',
   },
   leave: {
     title: 'Entwurf behalten?',
     text: 'Er bleibt in den Entwürfen auf diesem Gerät.',
     unsentText:
-      'Er wurde nicht gesendet und geht erst hinaus, wenn Sie auf „Senden“ tippen.',
+      'Die Nachricht wurde nicht gesendet. Das geschieht erst, wenn Sie auf „Senden“ tippen.',
     keep: 'Entwurf behalten',
     discard: 'Entwurf verwerfen',
     continue: 'Weiter bearbeiten',
   },
   drafts: {
-    emptyTitle: 'Keine Nachrichten in diesem Ordner',
     emptyText:
       'Entwürfe werden beim Schreiben gespeichert und bleiben auf diesem Gerät.',
     noRecipient: '(Kein Empfänger)',
@@ -204,16 +199,13 @@ export const compose: typeof english = {
     filesTitle: 'Anhänge sind verloren gegangen',
     filesText:
       'Die Dateien von „{{subject}}“ wurden auf diesem Gerät beschädigt. Hängen Sie sie erneut an.',
-    dismiss: 'Ausblenden',
   },
   delivery: {
     stored_one: 'Im Siegelpost-Postfach des Empfängers eingegangen',
     stored_other: 'In den Siegelpost-Postfächern der Empfänger eingegangen',
-    pending: 'Empfangsbekenntnis offen',
+    pending: 'eEB ausstehend',
     confirmed: 'Empfang bestätigt',
-    rejected: 'Empfang abgelehnt',
-    receivedOn: 'Empfangsdatum: {{date}}',
-    reason: 'Grund: {{reason}}',
+    rejected: 'eEB abgelehnt',
     match_one: 'Die Datei stimmt mit Ihrem Anhang überein',
     matchBoth: 'Beide Dateien stimmen mit Ihren Anhängen überein',
     match_other:

@@ -4,17 +4,11 @@ export const mailboxes: typeof english = {
   title: 'Postfächer',
   add: 'Postfach hinzufügen',
   active: 'Aktiv',
-  safeId: 'SAFE-ID',
   switcher: 'Postfach wechseln. Aktiv: {{name}}',
   switcherWithAttention:
     'Postfach wechseln. Aktiv: {{name}}. In einem anderen Postfach ist etwas zu erledigen',
-  nothingUnread: 'Nichts ungelesen',
-  unread_one: '{{count}} ungelesen',
-  unread_other: '{{count}} ungelesen',
-  openReceipts_one: '{{count}} Empfangsbekenntnis offen',
-  openReceipts_other: '{{count}} Empfangsbekenntnisse offen',
-  notSent_one: '{{count}} nicht gesendet',
-  notSent_other: '{{count}} nicht gesendet',
+  nothingUnread: 'Alles gelesen',
+  notSent: '{{count}} nicht gesendet',
   replaceCertificate: 'Zertifikat ersetzen',
   setUpAgain: 'Neu einrichten',
   status: {
@@ -29,24 +23,23 @@ export const mailboxes: typeof english = {
   },
   advice: {
     expiring:
-      'Ersetzen Sie es vor dem {{date}}, um hier weiter Post zu empfangen und zu senden.',
+      'Ersetzen Sie es vor dem {{date}}, um hier weiter Nachrichten zu empfangen und zu senden.',
     blocked:
-      'Gespeicherte Post bleibt lesbar. Bis Sie das Zertifikat ersetzen, wird nichts abgerufen oder gesendet.',
+      'Gespeicherte Nachrichten bleiben lesbar. Bis Sie das Zertifikat ersetzen, wird nichts abgerufen oder gesendet.',
     reauthentication:
-      'Gespeicherte Post, Entwürfe und wartende Antworten bleiben erhalten. Bis die Anmeldung gelingt, wird nichts abgerufen oder gesendet.',
+      'Gespeicherte Nachrichten, Entwürfe und wartende Aktionen bleiben erhalten. Bis die Anmeldung gelingt, wird nichts abgerufen oder gesendet.',
   },
   lost: {
     title_one: 'Ein Postfach muss neu eingerichtet werden',
     title_other: '{{count}} Postfächer müssen neu eingerichtet werden',
-    text: 'Dieses Gerät hat die Schlüssel verloren. Die Post liegt sicher auf dem Server; Entwürfe und nicht gesendete Antworten lassen sich nicht wiederherstellen.',
-    dismiss: 'Ausblenden',
+    text: 'Dieses Gerät hat die Schlüssel verloren. Die Nachrichten liegen sicher auf dem Server; Entwürfe und nicht gesendete Empfangsbekenntnisse lassen sich nicht wiederherstellen.',
   },
   unsent: {
     warning: 'Noch nicht gesendet und danach verloren: {{items}}.',
     answers_one: '{{count}} Empfangsbekenntnis',
     answers_other: '{{count}} Empfangsbekenntnisse',
-    messages_one: '{{count}} Nachricht ohne bestätigte Zustellung',
-    messages_other: '{{count}} Nachrichten ohne bestätigte Zustellung',
+    messages_one: '{{count}} Nachricht ohne bestätigte Übermittlung',
+    messages_other: '{{count}} Nachrichten ohne bestätigte Übermittlung',
     drafts_one: '{{count}} Entwurf',
     drafts_other: '{{count}} Entwürfe',
     changes_one: '{{count}} Änderung an einer Nachricht',

@@ -5,7 +5,7 @@ export const onboarding: typeof english = {
   welcome: {
     title: 'Ihr sicheres Postfach, immer dabei.',
     setUp: 'Einmal per QR-Code einrichten',
-    offline: 'Post auch ohne Netz lesen',
+    offline: 'Nachrichten auch offline lesen',
     encrypted: 'Auf diesem Gerät verschlüsselt',
     footnote: 'Nicht mit dem offiziellen beA verbunden.',
   },
@@ -13,7 +13,7 @@ export const onboarding: typeof english = {
     title: 'QR-Code scannen',
     replacing: 'Neues Zertifikat für {{name}}',
     help: 'Halten Sie den QR-Code in den Rahmen',
-    alreadyAdded: 'Dieses Postfach ist bereits hinzugefügt',
+    alreadyAdded: 'Dieses Postfach wurde bereits hinzugefügt',
     deniedTitle: 'Kein Zugriff auf die Kamera',
     deniedText:
       'Siegelpost braucht die Kamera nur für den QR-Code, der Ihr Zertifikat überträgt. Erlauben Sie den Zugriff in den Systemeinstellungen und kehren Sie dann zurück.',
@@ -24,9 +24,9 @@ export const onboarding: typeof english = {
   },
   certificatePin: {
     title: 'PIN des Zertifikats eingeben',
-    text: 'Sie öffnet das soeben übertragene Zertifikat. Sie wird nur dieses eine Mal gebraucht und nicht gespeichert.',
+    text: 'Die PIN öffnet das soeben übertragene Zertifikat. Siegelpost fragt nur dieses eine Mal danach und speichert sie nicht.',
     replacingText:
-      'Sie öffnet das neue Zertifikat. Gespeicherte Post, Entwürfe und wartende Antworten bleiben erhalten.',
+      'Die PIN öffnet das neue Zertifikat. Gespeicherte Nachrichten, Entwürfe und wartende Aktionen bleiben erhalten.',
     label: 'Zertifikats-PIN',
     show: 'PIN anzeigen',
     hide: 'PIN verbergen',
@@ -39,7 +39,8 @@ export const onboarding: typeof english = {
       'Code ungültig oder abgelaufen – erzeugen Sie in der Webanwendung einen neuen',
     other_mailbox:
       'Dieser Code gehört zu einem anderen Postfach. Erzeugen Sie einen mit der SAFE-ID dieses Postfachs.',
-    wrong_pin: 'Falsche Zertifikats-PIN. Bitte prüfen und erneut versuchen.',
+    wrong_pin:
+      'Falsche Zertifikats-PIN. Prüfen Sie die Eingabe und versuchen Sie es erneut.',
     unsupported_file:
       'Diese Zertifikatsdatei ist nicht verwendbar. Erzeugen Sie einen neuen Code aus einer .p12-Datei mit dem Zertifikat und seinem RSA-Schlüssel.',
     certificate_not_registered:
@@ -71,7 +72,7 @@ export const onboarding: typeof english = {
     },
     keys_lost: {
       title: 'Siegelpost neu einrichten',
-      text: 'Dieses Gerät hat die Schlüssel zu Ihren Postfächern nicht mehr, etwa nach einer Wiederherstellung oder einem Systemupdate. Ihre Post liegt sicher auf dem Server. Entwürfe und nicht gesendete Antworten lassen sich nicht wiederherstellen.',
+      text: 'Dieses Gerät hat die Schlüssel zu Ihren Postfächern nicht mehr, etwa nach einer Wiederherstellung oder einem Systemupdate. Ihre Nachrichten liegen sicher auf dem Server. Entwürfe und nicht gesendete Empfangsbekenntnisse lassen sich nicht wiederherstellen.',
     },
   },
 };

@@ -18,14 +18,14 @@ export const settings: typeof english = {
     clear: 'Cache leeren',
     clearTitle: 'Cache leeren?',
     clearText:
-      'Die gespeicherten Nachrichten und Anhänge aller Postfächer werden von diesem Gerät entfernt und online neu geladen. Postfächer, Entwürfe und wartende Antworten bleiben erhalten.',
+      'Die gespeicherten Nachrichten und Anhänge aller Postfächer werden von diesem Gerät entfernt und online neu geladen. Postfächer, Entwürfe und wartende Aktionen bleiben erhalten.',
     clearOfflineWarning:
-      'Post lässt sich gerade nicht laden. Sie können sie danach also nicht sofort wieder lesen.',
+      'Nachrichten lassen sich gerade nicht laden. Sie können sie danach also nicht sofort wieder lesen.',
     cleared: 'Cache geleert',
   },
   mailbox: {
     title: 'Postfach',
-    owner: 'Inhaber',
+    owner: 'Inhaber/in',
     addedAt: 'Hinzugefügt am {{date}}',
     lastSyncAt: 'Zuletzt aktualisiert',
     certificate: 'Zertifikat',
@@ -35,7 +35,7 @@ export const settings: typeof english = {
     remove: 'Postfach entfernen',
     removeTitle: 'Dieses Postfach entfernen?',
     removeText:
-      'Zertifikat, gespeicherte Post und Entwürfe von {{name}} werden auf diesem Gerät gelöscht. Das Postfach und seine Post bleiben auf dem Server.',
+      'Zertifikat, gespeicherte Nachrichten und Entwürfe von {{name}} werden auf diesem Gerät gelöscht. Das Postfach und seine Nachrichten bleiben auf dem Server.',
     removed: 'Postfach entfernt',
   },
 };

@@ -7,7 +7,7 @@ export const unlock: typeof english = {
   newPinText: 'Mit diesen sechs Ziffern entsperren Sie Siegelpost künftig.',
   repeatPin: 'PIN wiederholen',
   repeatPinText: 'Geben Sie dieselben sechs Ziffern noch einmal ein.',
-  pinMismatch: 'Die PINs stimmen nicht überein. Bitte neu beginnen.',
+  pinMismatch: 'Die PINs stimmen nicht überein. Beginnen Sie von vorn.',
   wrongPin_one: 'Falsche PIN. Noch {{count}} Versuch bis zur Sperre.',
   wrongPin_other: 'Falsche PIN. Noch {{count}} Versuche bis zur Sperre.',
   storageFailure:
@@ -32,7 +32,7 @@ export const unlock: typeof english = {
   reset: {
     offer: 'PIN vergessen? App zurücksetzen',
     title: 'Siegelpost zurücksetzen?',
-    text: 'Alle Postfächer werden mit Zertifikaten, gespeicherter Post, Entwürfen und wartenden Antworten von diesem Gerät entfernt. Ihre Post bleibt auf dem Server. Um ein Postfach wieder hinzuzufügen, brauchen Sie einen neuen QR-Code und die Zertifikats-PIN.',
+    text: 'Alle Postfächer werden mit Zertifikaten, gespeicherten Nachrichten, Entwürfen und wartenden Aktionen von diesem Gerät entfernt. Ihre Nachrichten bleiben auf dem Server. Um ein Postfach wieder hinzuzufügen, brauchen Sie einen neuen QR-Code und die Zertifikats-PIN.',
     confirm: 'Zurücksetzen und alles entfernen',
   },
 };

@@ -51,7 +51,6 @@ export const attachments = {
   selection: {
     start: 'Select files',
     end: 'End selection',
-    count: '{{count, number}} selected',
   },
   opened: {
     yes: 'Opened',

@@ -4,12 +4,15 @@ export const common = {
   cancel: 'Cancel',
   clearSearch: 'Clear search',
   close: 'Close',
+  dismiss: 'Dismiss',
   loading: 'Loading',
   retry: 'Try again',
   notAvailableOffline: 'Not available offline',
   noSubject: '(No subject)',
   ownReference: 'Our reference',
   otherReference: 'Their reference',
+  safeId: 'SAFE-ID',
+  selectedCount: '{{count, number}} selected',
   kinds: {
     court: 'Court',
     lawyer: 'Lawyer',
@@ -33,7 +36,7 @@ export const common = {
   },
   crash: {
     title: 'This screen stopped working',
-    text: 'Your mail, saved drafts and waiting answers are still on this device.',
+    text: 'Your mail, saved drafts and waiting actions are still on this device.',
     recover: 'Back to start',
   },
 };

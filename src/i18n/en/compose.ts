@@ -9,7 +9,6 @@ export const compose = {
   fields: {
     recipients: 'To',
     addRecipient: 'Add recipient',
-    searchDirectory: 'Search the directory',
     removeRecipient: 'Remove recipient {{name}}',
     subject: 'Subject',
     subjectPlaceholder: 'What is it about?',
@@ -26,10 +25,7 @@ export const compose = {
   },
   files: {
     none: 'Attachments',
-    count_one: '{{formattedCount}} attachment',
-    count_other: '{{formattedCount}} attachments',
     sizeOfTotal: '{{size}} of {{total}}',
-    empty: 'Empty file',
     forwarded: '{{size}} · forwarded',
     addFiles: 'Add files',
     addPhotos: 'Add photos',
@@ -164,7 +160,6 @@ export const compose = {
     continue: 'Continue editing',
   },
   drafts: {
-    emptyTitle: 'No messages in this folder',
     emptyText: 'Drafts are saved as you type and stay on this device.',
     noRecipient: '(No recipient)',
     discardNamed: 'Discard draft {{subject}}',
@@ -186,16 +181,13 @@ export const compose = {
     filesTitle: 'Attachments were lost',
     filesText:
       'The files of “{{subject}}” were damaged on this device. Attach them again.',
-    dismiss: 'Dismiss',
   },
   delivery: {
     stored_one: 'Stored in the recipient’s Siegelpost mailbox',
     stored_other: 'Stored in the recipients’ Siegelpost mailboxes',
-    pending: 'Receipt outstanding',
+    pending: 'Awaiting receipt',
     confirmed: 'Receipt confirmed',
     rejected: 'Receipt rejected',
-    receivedOn: 'Date of receipt: {{date}}',
-    reason: 'Reason: {{reason}}',
     match_one: 'The file matches what you attached',
     matchBoth: 'Both files match what you attached',
     match_other: 'All {{count, number}} files match what you attached',

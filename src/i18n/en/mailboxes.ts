@@ -2,17 +2,11 @@ export const mailboxes = {
   title: 'Mailboxes',
   add: 'Add mailbox',
   active: 'Active',
-  safeId: 'SAFE-ID',
   switcher: 'Switch mailbox. Active: {{name}}',
   switcherWithAttention:
     'Switch mailbox. Active: {{name}}. Another mailbox needs attention',
   nothingUnread: 'Nothing unread',
-  unread_one: '{{count}} unread',
-  unread_other: '{{count}} unread',
-  openReceipts_one: '{{count}} receipt to answer',
-  openReceipts_other: '{{count}} receipts to answer',
-  notSent_one: '{{count}} not sent',
-  notSent_other: '{{count}} not sent',
+  notSent: '{{count}} not sent',
   replaceCertificate: 'Replace certificate',
   setUpAgain: 'Set up again',
   status: {
@@ -31,13 +25,12 @@ export const mailboxes = {
     blocked:
       'Saved mail stays readable. Nothing is fetched or sent until you replace the certificate.',
     reauthentication:
-      'Saved mail, drafts and waiting answers are kept. Nothing is fetched or sent until signing in works.',
+      'Saved mail, drafts and waiting actions are kept. Nothing is fetched or sent until signing in works.',
   },
   lost: {
     title_one: 'A mailbox must be set up again',
     title_other: '{{count}} mailboxes must be set up again',
-    text: 'This device lost the keys. The mail is safe on the server; drafts and answers that were not sent cannot be recovered.',
-    dismiss: 'Dismiss',
+    text: 'This device lost the keys. The mail is safe on the server; drafts and unsent receipt answers cannot be recovered.',
   },
   unsent: {
     warning: 'Not sent yet, and will be lost: {{items}}.',

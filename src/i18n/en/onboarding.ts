@@ -21,9 +21,9 @@ export const onboarding = {
   },
   certificatePin: {
     title: 'Enter the certificate’s PIN',
-    text: 'It opens the certificate that you just transferred. You need it only this once, and it is not saved.',
+    text: 'The PIN opens the certificate that you just transferred. You need it only this once, and it is not saved.',
     replacingText:
-      'It opens the new certificate. Your saved mail, drafts and waiting answers are kept.',
+      'The PIN opens the new certificate. Your saved mail, drafts and waiting actions are kept.',
     label: 'Certificate PIN',
     show: 'Show PIN',
     hide: 'Hide PIN',
@@ -67,7 +67,7 @@ export const onboarding = {
     },
     keys_lost: {
       title: 'Set up Siegelpost again',
-      text: 'This device no longer has the keys to your mailboxes, which can happen after a restore or a system update. Your mail is safe on the server. Drafts and answers that were not sent cannot be recovered.',
+      text: 'This device no longer has the keys to your mailboxes, which can happen after a restore or a system update. Your mail is safe on the server. Drafts and unsent receipt answers cannot be recovered.',
     },
   },
 };

@@ -16,7 +16,7 @@ export const settings = {
     clear: 'Clear cache',
     clearTitle: 'Clear the cache?',
     clearText:
-      'This removes the saved messages and attachments of all mailboxes from this device. They load again when you are online. Mailboxes, drafts and waiting answers are kept.',
+      'This removes the saved messages and attachments of all mailboxes from this device. They load again when you are online. Mailboxes, drafts and waiting actions are kept.',
     clearOfflineWarning:
       'Mail cannot be loaded right now, so you will not be able to read it again straight away.',
     cleared: 'Cache cleared',

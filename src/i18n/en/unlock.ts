@@ -30,7 +30,7 @@ export const unlock = {
   reset: {
     offer: 'Forgot your PIN? Reset the app',
     title: 'Reset Siegelpost?',
-    text: 'This removes all mailboxes from this device, with their certificates, saved mail, drafts and waiting answers. Your mail stays on the server. To add a mailbox again you need a new QR code and its certificate PIN.',
+    text: 'This removes all mailboxes from this device, with their certificates, saved mail, drafts and waiting actions. Your mail stays on the server. To add a mailbox again you need a new QR code and its certificate PIN.',
     confirm: 'Reset and remove everything',
   },
 };

@@ -57,6 +57,16 @@ describe('Settings', () => {
     expect(screen.getByText('Enter your current PIN')).toBeOnTheScreen();
   });
 
+  test('the removal sheet names the mailbox', async () => {
+    await pressButton(/Dr. Anna Berger/);
+
+    await pressButton('Remove mailbox');
+
+    expect(
+      screen.getByText(/drafts of Dr. Anna Berger are deleted/),
+    ).toBeOnTheScreen();
+  });
+
   test('a cancelled removal keeps the mailbox', async () => {
     await pressButton(/Dr. Anna Berger/);
 
