@@ -43,8 +43,11 @@ export function listCorrectedPrefixes(
   form: WordForm,
   length: number,
 ): string[] {
-  const prefixes = [...new Set([form.term, form.spelling])]
-    .flatMap(text => listSingleEdits(text, length))
-    .map(edit => collapseDigraphs(edit).slice(0, length));
-  return [...new Set(prefixes)];
+  const prefixes = new Set<string>();
+  for (const text of new Set([form.term, form.spelling])) {
+    // One call for several hundred edits is faster than one for each.
+    const terms = collapseDigraphs(listSingleEdits(text, length).join(' '));
+    terms.split(' ').forEach(term => prefixes.add(term.slice(0, length)));
+  }
+  return [...prefixes];
 }
