@@ -2,25 +2,18 @@ import type { Locator, Page } from '@playwright/test';
 
 import { waitForAnimations } from './animations';
 import type { AppDriver } from './app';
+import { ScreenLocators } from './screenLocators';
 import { test as baseTest } from './test';
-
-type Name = string | RegExp;
 
 const SWIPE_DISTANCE = 170;
 
 /** Steps through the mail panes that work in the stacked and the split layout. */
-export class MailScreens {
+export class MailScreens extends ScreenLocators {
   constructor(
-    private readonly page: Page,
+    page: Page,
     private readonly app: AppDriver,
-  ) {}
-
-  getButton(name: Name): Locator {
-    return this.page.getByRole('button', { name, exact: true });
-  }
-
-  getHeading(name: Name): Locator {
-    return this.page.getByRole('heading', { name, exact: true });
+  ) {
+    super(page);
   }
 
   getRow(subject: string): Locator {

@@ -19,6 +19,8 @@ interface SelectionState {
   /** Null outside multi-select mode. */
   checkedMessageIds: string[] | null;
   firstVisibleRowIndex: number;
+  /** Increases when the user asks for other rows, not when the rows change. */
+  listRevision: number;
   messageId: string | null;
   messageScrollOffset: number;
 }
@@ -37,8 +39,15 @@ const INITIAL_STATE: SelectionState = {
   collapsedFolderIds: [],
   list: { type: 'folder', folderId: null },
   isListOpen: false,
+  listRevision: 0,
   messageScrollOffset: 0,
 };
+
+function showListFromTop(state: SelectionState): void {
+  state.isListOpen = true;
+  state.firstVisibleRowIndex = 0;
+  state.listRevision++;
+}
 
 export const selectionSlice = createSlice({
   name: 'selection',
@@ -48,7 +57,8 @@ export const selectionSlice = createSlice({
       state.collapsedFolderIds = xor(state.collapsedFolderIds, [folderId]);
     },
     listOpened(state, { payload: list }: PayloadAction<ListSource>) {
-      return { ...state, ...INITIAL_LIST_STATE, list, isListOpen: true };
+      Object.assign(state, INITIAL_LIST_STATE, { list });
+      showListFromTop(state);
     },
     listClosed(state) {
       return { ...state, ...INITIAL_LIST_STATE, isListOpen: false };
@@ -59,13 +69,11 @@ export const selectionSlice = createSlice({
     filterChanged(state, { payload: filter }: PayloadAction<MessageFilter>) {
       state.filter = filter;
       state.messageId = null;
-      state.firstVisibleRowIndex = 0;
-      state.isListOpen = true;
+      showListFromTop(state);
     },
     searchChanged(state, { payload: query }: PayloadAction<string | null>) {
       state.searchQuery = query;
-      state.firstVisibleRowIndex = 0;
-      state.isListOpen = true;
+      showListFromTop(state);
     },
     messagesChecked(state, { payload: messageIds }: PayloadAction<string[]>) {
       state.checkedMessageIds = messageIds;

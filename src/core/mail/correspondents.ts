@@ -1,12 +1,12 @@
 import type { MessageSummary, Recipient } from '@siegelpost/contract';
 
-export type Party = Pick<Recipient, 'safeId' | 'displayName' | 'kind' | 'city'>;
+type Party = Pick<Recipient, 'safeId' | 'displayName' | 'kind' | 'city'>;
 
 export function isOutgoing(message: MessageSummary): boolean {
   return message.receivedAt === null;
 }
 
-export function getSender(message: MessageSummary): Party {
+function getSender(message: MessageSummary): Party {
   return {
     safeId: message.senderSafeId,
     displayName: message.senderName,

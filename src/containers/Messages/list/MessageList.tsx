@@ -23,6 +23,8 @@ import { useScrollRestoration } from './useScrollRestoration';
 
 /** A jump or a new search result renders all rows within it in one task. */
 const DRAW_DISTANCE = 150;
+/** Fast scrolling fills the pool, and every pooled row renders with new data. */
+const MAX_POOLED_ROW_COUNT = 6;
 
 interface MessageListProps {
   list: ListedMessages;
@@ -38,7 +40,7 @@ export function MessageList({ list, checkedIds }: MessageListProps): ReactNode {
   const { messages, spansFolders } = list;
   const { t } = useTranslation();
   const getActions = useMessageActions();
-  const scrollProps = useScrollRestoration(list.key, messages.length);
+  const scrollProps = useScrollRestoration(messages.length);
   const { isRefreshing, startRefresh } = useMailboxRefresh();
   const today = getLegalDay(useServerTime());
   const isQueueBlocked = useQueueFailure() !== null;
@@ -78,6 +80,7 @@ export function MessageList({ list, checkedIds }: MessageListProps): ReactNode {
       renderItem={renderItem}
       keyExtractor={getMessageId}
       drawDistance={DRAW_DISTANCE}
+      maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
       refreshing={isRefreshing}
       onRefresh={startRefresh}
       onScroll={() => setSwipedId(null)}

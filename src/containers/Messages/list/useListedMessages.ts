@@ -17,8 +17,6 @@ export type ListKind =
 
 export interface ListedMessages {
   kind: ListKind;
-  /** Changes when the user asks for other rows, not when the rows change. */
-  key: string;
   messages: readonly MailMessage[];
   spansFolders: boolean;
   /** False while rows can be missing because they are not loaded yet. */
@@ -39,7 +37,6 @@ function useFolderMessages(): ListedMessages {
   );
   return {
     kind: filter,
-    key: `${folder?.id}/${filter}`,
     messages,
     spansFolders: false,
     isComplete: !!folder && !incompleteFolderIds.includes(folder.id),
@@ -58,7 +55,6 @@ export function useListedMessages(): ListedMessages {
   if (query !== undefined) {
     return {
       kind: matches ? 'searchResults' : 'searching',
-      key: `search/${query}`,
       messages: matches ?? folderMessages.messages,
       spansFolders: true,
       isComplete,
@@ -67,7 +63,6 @@ export function useListedMessages(): ListedMessages {
   if (listType === 'openReceipts') {
     return {
       kind: listType,
-      key: listType,
       messages: openReceipts,
       spansFolders: true,
       isComplete,

@@ -14,15 +14,13 @@ type ScrollProps = Partial<FlashListProps<MailMessage>> & {
 
 /**
  * List props that restore the scroll position when a layout change remounts
- * the list, and return to the top when `listKey` changes.
+ * the list, and return to the top when the user asks for other rows.
  */
-export function useScrollRestoration(
-  listKey: string,
-  rowCount: number,
-): ScrollProps {
+export function useScrollRestoration(rowCount: number): ScrollProps {
   const dispatch = useAppDispatch();
   const listRef = useRef<FlashListRef<MailMessage>>(null);
-  const previousKeyRef = useRef(listKey);
+  const revision = useAppSelector(state => state.selection.listRevision);
+  const previousRevisionRef = useRef(revision);
   const initialIndex = useInitialSelector(
     state => state.selection.firstVisibleRowIndex,
   );
@@ -32,11 +30,11 @@ export function useScrollRestoration(
   const lastIndex = Math.max(0, rowCount - 1);
 
   useEffect(() => {
-    if (previousKeyRef.current !== listKey) {
-      previousKeyRef.current = listKey;
+    if (previousRevisionRef.current !== revision) {
+      previousRevisionRef.current = revision;
       listRef.current?.scrollToTop();
     }
-  }, [listKey]);
+  }, [revision]);
 
   return {
     ref: listRef,
