@@ -98,6 +98,30 @@ describe('the quota of unsent uploads', () => {
     ]);
   });
 
+  test('is freed by deleting the unsent uploads', async () => {
+    await startLargestUploads(5);
+
+    await mailbox.request('DELETE', '/attachments');
+
+    expect(await startLargestUploads(1)).toEqual([200]);
+  });
+
+  test("is freed without touching sent files or another mailbox's uploads", async () => {
+    const other = await backend.createMailbox();
+    const otherUpload = await other.uploadFile(Buffer.of(1));
+    const sentFile = await mailbox.uploadFile(Buffer.of(2));
+    await mailbox.sendMessage([other], { attachments: [sentFile] });
+
+    await mailbox.request('DELETE', '/attachments');
+
+    const downloads = await Promise.all(
+      [otherUpload, sentFile].map(({ id }) =>
+        other.request('GET', `/attachments/${id}`),
+      ),
+    );
+    expect(downloads.map(({ status }) => status)).toEqual([200, 200]);
+  });
+
   test('does not count sent files', async () => {
     await mailbox.sendMessage([mailbox], {
       attachments: [await mailbox.uploadFile(Buffer.of(1))],

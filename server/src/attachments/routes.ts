@@ -9,10 +9,11 @@ import { ApiError } from '../http/apiError';
 import {
   describeBinaryResponse,
   idParamsSchema,
+  noContentSchema,
   type RoutePlugin,
 } from '../http/routePlugin';
 import { sendAttachment } from './download';
-import { continueUpload, startUpload } from './uploads';
+import { continueUpload, expireUnsentUploads, startUpload } from './uploads';
 
 const tags = ['Attachments'];
 const MEDIA_TYPE = 'application/octet-stream';
@@ -57,6 +58,22 @@ export const attachmentRoutes: RoutePlugin = async (app, { context }) => {
         'malformed_request',
         'Expected either size, or id and offset',
       );
+    },
+  );
+
+  app.delete(
+    '/attachments',
+    {
+      schema: {
+        operationId: 'deleteUnsentUploads',
+        summary: 'Delete all unsent uploads of the mailbox',
+        tags,
+        response: { 204: noContentSchema },
+      },
+    },
+    async ({ session }, reply) => {
+      await expireUnsentUploads(context, session.mailboxId);
+      return reply.status(204).send(null);
     },
   );
 

@@ -172,3 +172,19 @@ export async function continueUpload(
   assertValidPartLength(part.length, upload.size_bytes - offset);
   return storePart(context, upload, part);
 }
+
+/** Frees the mailbox's quota at once; the sweeper deletes the bytes. */
+export function expireUnsentUploads(
+  context: ServerContext,
+  mailboxId: number,
+): Promise<void> {
+  return runInTransaction(context, async transaction => {
+    await lockMailboxes(transaction, [mailboxId]);
+    await transaction.db
+      .updateTable('attachments')
+      // The epoch, so that a process with a slower clock agrees.
+      .set({ expires_at: new Date(0) })
+      .where(isUnsentUploadOf(mailboxId, transaction.getCurrentTime()))
+      .execute();
+  });
+}

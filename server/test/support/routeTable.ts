@@ -186,6 +186,11 @@ export const AUTHENTICATED_ROUTES: RouteCase[] = [
     foreignError: 'not_found',
   },
   {
+    route: 'DELETE /attachments',
+    createRequest: () => ({ path: '/attachments' }),
+    foreignError: null,
+  },
+  {
     route: 'GET /attachments/:id',
     createRequest: ({ attachment }) => ({
       path: `/attachments/${attachment.id}`,

@@ -51,6 +51,13 @@ export async function postPart(
   );
 }
 
+export async function deleteUnsentUploads(
+  { client }: ApiContext,
+  signal: AbortSignal,
+): Promise<void> {
+  await client.sendRequest({ method: 'DELETE', path: '/attachments', signal });
+}
+
 /** Resolves with the delivery report, a PDF. */
 export async function fetchReport(
   { client }: ApiContext,

@@ -8,9 +8,11 @@ import type {
   IncomingFile,
   UploadProgress,
 } from '../../models/attachments';
+import { hasErrorCode } from '../api/errors';
 import type { MailboxContext } from '../mailbox/mailboxContext';
 import { CancelledError, throwIfCancelled } from '../state/cancellation';
 import { CorruptRecordError, type VaultRecords } from '../vault/vault';
+import { deleteUnsentUploads } from './attachmentApi';
 import { UploadError } from './errors';
 import { getSafeFileName } from './fileNames';
 import {
@@ -52,6 +54,13 @@ function getLocalFiles(
   return attachments.filter(attachment => !attachment.forwardedFrom);
 }
 
+function isQuotaError(error: unknown): boolean {
+  return (
+    error instanceof UploadError &&
+    hasErrorCode(error.cause, 'upload_quota_exceeded')
+  );
+}
+
 /** The sealed files of one mailbox's drafts, and their uploads. */
 export class OutgoingFiles {
   private readonly store: SealedFileStore;
@@ -78,46 +87,29 @@ export class OutgoingFiles {
   }
 
   /**
-   * Resolves with the attachments of the send request. Rejects with
-   * `CancelledError`, or with an `UploadError` that names the file.
+   * Resolves with the attachments of the send request. The failure of one
+   * file rejects with an `UploadError` that names it.
    */
-  uploadFiles(
+  async uploadFiles(
     attachments: readonly DraftAttachment[],
-    { signal, onProgress }: UploadOptions,
+    options: UploadOptions,
   ): Promise<SendRequest['attachments']> {
-    const totalBytes = sumBy(
-      getLocalFiles(attachments),
-      file => file.sizeBytes,
-    );
-    let completedBytes = 0;
-
-    const uploadFile = async (file: DraftAttachment): Promise<string> => {
-      const uploadId = await new FileUpload(this.context, this.store, file, {
-        signal,
-        onProgress: fileBytes => {
-          const sentBytes = completedBytes + fileBytes;
-          onProgress({ sentBytes, totalBytes });
-        },
-      })
-        .run()
-        .catch((error: unknown) => {
-          const isCancelled = error instanceof CancelledError;
-          throw isCancelled ? error : new UploadError(file, error);
-        });
-      completedBytes += file.sizeBytes;
-      return uploadId;
-    };
-
-    return this.context.transferPriority.runForegroundTransfer(async () => {
-      const uploaded: SendRequest['attachments'] = [];
-      for (const file of attachments) {
-        throwIfCancelled(signal);
-        const { fileName, mimeType, sha256, forwardedFrom } = file;
-        const id = forwardedFrom?.attachmentId ?? (await uploadFile(file));
-        uploaded.push({ id, fileName, mimeType, sha256 });
+    try {
+      return await this.uploadInOrder(attachments, options);
+    } catch (error) {
+      if (!isQuotaError(error)) {
+        throw error;
       }
-      return uploaded;
-    });
+      // Abandoned uploads must not block a filing until they expire.
+      await deleteUnsentUploads(this.context, options.signal);
+      const keys = getLocalFiles(attachments).map(({ id }) =>
+        getOutgoingKey(id),
+      );
+      await this.context.vault.write(
+        Object.fromEntries(keys.map(key => [key, NOT_UPLOADED])),
+      );
+      return this.uploadInOrder(attachments, options);
+    }
   }
 
   /**
@@ -172,6 +164,45 @@ export class OutgoingFiles {
     for (const fileId of difference(fileIds, retainedIds)) {
       await this.removeFile(fileId);
     }
+  }
+
+  private uploadInOrder(
+    attachments: readonly DraftAttachment[],
+    { signal, onProgress }: UploadOptions,
+  ): Promise<SendRequest['attachments']> {
+    const totalBytes = sumBy(
+      getLocalFiles(attachments),
+      file => file.sizeBytes,
+    );
+    let completedBytes = 0;
+
+    const uploadFile = async (file: DraftAttachment): Promise<string> => {
+      const uploadId = await new FileUpload(this.context, this.store, file, {
+        signal,
+        onProgress: fileBytes => {
+          const sentBytes = completedBytes + fileBytes;
+          onProgress({ sentBytes, totalBytes });
+        },
+      })
+        .run()
+        .catch((error: unknown) => {
+          const isCancelled = error instanceof CancelledError;
+          throw isCancelled ? error : new UploadError(file, error);
+        });
+      completedBytes += file.sizeBytes;
+      return uploadId;
+    };
+
+    return this.context.transferPriority.runForegroundTransfer(async () => {
+      const uploaded: SendRequest['attachments'] = [];
+      for (const file of attachments) {
+        throwIfCancelled(signal);
+        const { fileName, mimeType, sha256, forwardedFrom } = file;
+        const id = forwardedFrom?.attachmentId ?? (await uploadFile(file));
+        uploaded.push({ id, fileName, mimeType, sha256 });
+      }
+      return uploaded;
+    });
   }
 
   private async writeSealedFile(

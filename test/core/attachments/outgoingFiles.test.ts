@@ -268,3 +268,19 @@ describe('ownership', () => {
     expect(app.listPaths('/persistent')).toEqual(keptPaths);
   });
 });
+
+test('a full upload quota is freed, and all files are uploaded again', async () => {
+  const { server } = app;
+  const files = [await app.sealFile(BRIEF), await app.sealFile(BRIEF)];
+  await uploadFiles(files.slice(0, 1));
+  const freeQuota = server.failRequests(UPLOAD_ROUTE, 'upload_quota_exceeded');
+  server.interceptRequests('DELETE /attachments', async () => {
+    server.lawyer.files.clear();
+    freeQuota();
+    return createJsonResponse({});
+  });
+
+  const uploaded = await uploadFiles(files);
+
+  expect(uploaded.map(({ id }) => id)).toEqual([...server.lawyer.files.keys()]);
+});
