@@ -1,4 +1,4 @@
-import { rejectReasonSchema } from '@siegelpost/contract';
+import { type Folder, rejectReasonSchema } from '@siegelpost/contract';
 import { v4 as createUuid } from 'uuid';
 
 import type { MailMessage } from '../../models/mail';
@@ -52,6 +52,17 @@ function validateAnswer(
   ) {
     throw new InvalidAnswerError('invalid_reason');
   }
+}
+
+/** A move into a deleted folder is not: its refusal must leave a notice. */
+function isRedundant(
+  intent: ActionIntent,
+  message: MailMessage,
+  folders: readonly Folder[],
+): boolean {
+  return intent.kind === 'move'
+    ? intent.payload.folderId === message.folderId
+    : applyAction(message, intent, folders) === message;
 }
 
 /**
@@ -138,7 +149,7 @@ export class MailActions {
       if (isAnswer(intent)) {
         validateAnswer(intent, message, now);
       }
-      if (!message || applyAction(message, intent, folders) === message) {
+      if (!message || isRedundant(intent, message, folders)) {
         return [];
       }
       return {

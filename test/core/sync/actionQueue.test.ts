@@ -258,3 +258,16 @@ test('a permanent deletion first replays the pending move to Trash', async () =>
   expect(lawyer.listMessages(lawyer.folderIds.trash)).toEqual([]);
   expect(getRow(mailbox, id)).toBeUndefined();
 });
+
+test('a move into a folder that is known to be deleted leaves a notice', async () => {
+  const { folderId, lawyer, mailbox, moveAll } = await createInbox();
+  lawyer.removeFolder(folderId);
+  await mailbox.sync.refresh();
+
+  await moveAll();
+  await flushPromises();
+
+  expect(getMail(mailbox).notices).toMatchObject([
+    { errorCode: 'folder_missing' },
+  ]);
+});
