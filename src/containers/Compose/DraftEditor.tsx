@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { clsx } from 'clsx';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { CardSegment } from '../../components/CardSegment';
@@ -33,12 +33,14 @@ export function DraftEditor({ item }: { item: EditorItem }): ReactNode {
   const { listRef, formRef, bodyRef, scrollToTop, scrollToFocusedBody } =
     useFormScroll();
   const { isPicking, pickFiles } = useFilePicker(item.draftId);
-  const courtFindings = useCourtFindings(item);
   const { isSubmitted, requestSend, checkDelivery } = useSendFlow(
     item,
     scrollToTop,
   );
-  const { draftId, attachments } = item;
+  const { draftId } = item;
+  // Renaming all files renders every row again; deferred, that work can yield.
+  const attachments = useDeferredValue(item.attachments);
+  const courtFindings = useCourtFindings(draftId, attachments);
   const canEdit = isEditable(item);
   const hasFiles = attachments.length > 0;
   const hasWarnings = canEdit && courtFindings !== null;

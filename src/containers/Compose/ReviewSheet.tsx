@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -61,11 +62,16 @@ function AddressCard({ draft }: { draft: Draft }): ReactNode {
   );
 }
 
-function FileReview({ item }: { item: OutboxItem }): ReactNode {
+/** Memoized, so that a repair of all names renders it in the deferred pass. */
+const FileReview = memo(function FileReview({
+  item,
+}: {
+  item: OutboxItem;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatSize } = useFormats();
-  const findings = useCourtFindings(item);
   const { draftId, draft, attachments } = item;
+  const findings = useCourtFindings(draftId, attachments);
   if (attachments.length === 0) {
     const isForCourt = hasCourtRecipient(draft);
     return (
@@ -91,7 +97,7 @@ function FileReview({ item }: { item: OutboxItem }): ReactNode {
       </FileSummaryCard>
     </View>
   );
-}
+});
 
 interface ReviewSheetProps {
   draftId: string;
@@ -103,6 +109,7 @@ export function ReviewSheet({ draftId, onClose }: ReviewSheetProps): ReactNode {
   const { t } = useTranslation();
   const account = useActiveAccount();
   const item = useOutboxItem(draftId);
+  const deferredItem = useDeferredValue(item);
   const isOffline = useAppSelector(selectIsOffline);
   if (!item) {
     return null;
@@ -128,7 +135,7 @@ export function ReviewSheet({ draftId, onClose }: ReviewSheetProps): ReactNode {
           ]}
         />
       )}
-      <FileReview item={item} />
+      <FileReview item={deferredItem ?? item} />
       {isOffline && (
         <Callout
           tone="info"

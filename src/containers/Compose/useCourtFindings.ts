@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import {
   checkCourtFiles,
@@ -6,21 +6,21 @@ import {
 } from '../../core/outbox/courtFileCheck';
 import { useActiveAccount } from '../../hooks/useActiveAccount';
 import { useAppSelector } from '../../hooks/useStore';
+import type { DraftAttachment } from '../../models/attachments';
 import { hasCourtRecipient } from '../../models/outbox';
 import { selectDraft } from '../../reducers/outbox';
-import type { EditorItem } from './useEditorItem';
 
-/** Returns null unless the item goes to a court that would object to a file. */
-export function useCourtFindings({
-  draftId,
-  attachments,
-}: EditorItem): CourtFindings | null {
+/** The editor and the review sheet share one check of the same files. */
+const getCourtFindings = weakMapMemoize(checkCourtFiles);
+
+/** Returns null unless the draft goes to a court that would object to a file. */
+export function useCourtFindings(
+  draftId: string,
+  attachments: readonly DraftAttachment[],
+): CourtFindings | null {
   const accountId = useActiveAccount().id;
   const isForCourt = useAppSelector(state =>
     hasCourtRecipient(selectDraft(state, accountId, draftId)),
   );
-  return useMemo(
-    () => (isForCourt ? checkCourtFiles(attachments) : null),
-    [attachments, isForCourt],
-  );
+  return isForCourt ? getCourtFindings(attachments) : null;
 }
