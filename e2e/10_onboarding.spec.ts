@@ -15,7 +15,7 @@ test('Acceptance check 1: a valid code and certificate PIN lead to the PIN setup
   await court.sendMail([lawyer], { subject: 'Urteil' });
   await app.open();
 
-  await page.getByRole('button', { name: 'Add mailbox' }).click();
+  await app.getButton('Add mailbox').click();
   await expect(
     page.getByText('Hold the QR code inside the frame'),
   ).toBeVisible();
@@ -24,17 +24,13 @@ test('Acceptance check 1: a valid code and certificate PIN lead to the PIN setup
   await expect(page.getByText(lawyer.safeId)).toBeVisible();
 
   await app.enterCertificatePin(lawyer.certificatePin);
-  await expect(
-    page.getByRole('heading', { name: 'Choose an app PIN' }),
-  ).toBeVisible();
+  await expect(app.getHeading('Choose an app PIN')).toBeVisible();
 
   await app.setUpPin();
   await expect(
     page.getByRole('button', { name: `Active: ${lawyer.name}` }),
   ).toBeVisible();
-  await expect(
-    page.getByRole('button', { name: 'Inbox, 1 unread' }),
-  ).toBeVisible();
+  await expect(app.getButton('Inbox, 1 unread')).toBeVisible();
 });
 
 test('Acceptance check 2: a denied camera shows an explanation with a link to the settings', async ({
@@ -45,13 +41,11 @@ test('Acceptance check 2: a denied camera shows an explanation with a link to th
   await device.updateSettings({ isCameraAllowed: false });
   await app.open();
 
-  await page.getByRole('button', { name: 'Add mailbox' }).click();
-  await expect(
-    page.getByRole('heading', { name: 'Camera access is turned off' }),
-  ).toBeVisible();
+  await app.getButton('Add mailbox').click();
+  await expect(app.getHeading('Camera access is turned off')).toBeVisible();
   await app.checkAccessibility();
 
-  await page.getByRole('button', { name: 'Open settings' }).click();
+  await app.getButton('Open settings').click();
   await device.allowCameraInSettings();
   await expect(
     page.getByText('Hold the QR code inside the frame'),
@@ -68,9 +62,9 @@ test('setting up and syncing call no other host', async ({ page, app }) => {
 });
 
 test.describe('on the scanner', () => {
-  test.beforeEach(async ({ page, app }) => {
+  test.beforeEach(async ({ app }) => {
     await app.open();
-    await page.getByRole('button', { name: 'Add mailbox' }).click();
+    await app.getButton('Add mailbox').click();
   });
 
   test('an expired code and a wrong certificate PIN store nothing and allow a retry', async ({
@@ -90,9 +84,7 @@ test.describe('on the scanner', () => {
     expect(await device.listKeychainItems()).toEqual({});
 
     await app.enterCertificatePin(lawyer.certificatePin);
-    await expect(
-      page.getByRole('heading', { name: 'Choose an app PIN' }),
-    ).toBeVisible();
+    await expect(app.getHeading('Choose an app PIN')).toBeVisible();
   });
 
   test('each reason for which the backend refuses a certificate has its own message', async ({
@@ -112,7 +104,7 @@ test.describe('on the scanner', () => {
       await device.scanCode(code);
       await app.enterCertificatePin(pin);
       await expect(page.getByRole('alert')).toContainText(expectedText);
-      await page.getByRole('button', { name: 'Back' }).click();
+      await app.getButton('Back').click();
     };
     await revokeCertificate(backend.context, lawyer.credentials.fingerprint);
     backend.clock.advance(22 * DAY_MS);

@@ -22,20 +22,17 @@ test('Acceptance check 3: five wrong PINs block entry for 60 s with a countdown'
 
   await enterWrongPins(app, 5);
   await expect(page.getByText('Too many wrong attempts')).toBeVisible();
-  await expect(
-    page.getByRole('button', { name: '1', exact: true }),
-  ).toBeDisabled();
+  await expect(app.getButton('1')).toBeDisabled();
   const countdown = page.getByText(COUNTDOWN_PATTERN);
   await expect(countdown).not.toHaveText(await countdown.innerText());
   await app.checkAccessibility();
 
   await device.advanceClock(MINUTE_MS);
   await app.enterPin();
-  await expect(page.getByRole('button', { name: /^Inbox/ })).toBeVisible();
+  await expect(app.getButton(/^Inbox/)).toBeVisible();
 });
 
 test('Acceptance check 4: after 6 minutes in the background, biometrics open the last screen', async ({
-  page,
   app,
   device,
   court,
@@ -43,9 +40,9 @@ test('Acceptance check 4: after 6 minutes in the background, biometrics open the
 }) => {
   await court.sendMail([lawyer], { subject: 'Urteil' });
   await app.start({ biometrics: true });
-  await page.getByRole('button', { name: /^Inbox/ }).click();
-  await page.getByRole('button', { name: /Urteil/ }).click();
-  const subject = page.getByRole('heading', { name: 'Urteil' });
+  await app.getButton(/^Inbox/).click();
+  await app.getButton(/Urteil/).click();
+  const subject = app.getHeading('Urteil');
   await expect(subject).toBeVisible();
 
   await device.spendMinutesInBackground(6);
@@ -62,16 +59,14 @@ test('L4: a file picked after 6 minutes in the picker is in the draft after unlo
   device,
 }) => {
   await app.start();
-  await page.getByRole('button', { name: 'Compose' }).click();
+  await app.getButton('Compose').click();
   await page.getByLabel('Subject').fill('Berufung');
   const chooserPromise = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Add files' }).click();
+  await app.getButton('Add files').click();
   const chooser = await chooserPromise;
 
   await device.spendMinutesInBackground(6);
-  await expect(
-    page.getByRole('heading', { name: 'Enter your PIN' }),
-  ).toBeVisible();
+  await expect(app.getHeading('Enter your PIN')).toBeVisible();
   await chooser.setFiles(await createPdfFile('Berufung.pdf'));
   await app.enterPin();
 
@@ -86,14 +81,12 @@ test('an open sheet is neither shown nor read out while locked', async ({
   lawyer,
 }) => {
   await app.start();
-  await page.getByRole('button', { name: /^Switch mailbox/ }).click();
+  await app.getButton(/^Switch mailbox/).click();
   await expect(page.getByRole('dialog', { name: 'Mailboxes' })).toBeVisible();
 
   await device.spendMinutesInBackground(6);
 
-  await expect(
-    page.getByRole('heading', { name: 'Enter your PIN' }),
-  ).toBeVisible();
+  await expect(app.getHeading('Enter your PIN')).toBeVisible();
   await expect(
     page.getByText(lawyer.name).filter({ visible: true }),
   ).toHaveCount(0);
@@ -115,7 +108,7 @@ test('a changed enrolment turns biometrics off, with the reason, until they are 
   await app.checkAccessibility();
 
   await app.enterPin();
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await app.getButton('Settings').click();
   const biometricsSwitch = page.getByRole('switch', {
     name: 'Unlock with biometrics',
   });
@@ -140,16 +133,12 @@ test('ten wrong PINs offer a reset that removes everything', async ({
     await app.enterPin(WRONG_PIN);
   }
 
-  await page
-    .getByRole('button', { name: 'Forgot your PIN? Reset the app' })
-    .click();
+  await app.getButton('Forgot your PIN? Reset the app').click();
   await expect(
     page.getByRole('dialog', { name: 'Reset Siegelpost?' }),
   ).toBeVisible();
-  await page
-    .getByRole('button', { name: 'Reset and remove everything' })
-    .click();
+  await app.getButton('Reset and remove everything').click();
 
-  await expect(page.getByRole('button', { name: 'Add mailbox' })).toBeVisible();
+  await expect(app.getButton('Add mailbox')).toBeVisible();
   expect(await device.listKeychainItems()).toEqual({});
 });

@@ -27,9 +27,7 @@ test('Acceptance check 11: switching the mailbox changes the header, the folders
   await court.sendMail([lawyer], { subject: 'Urteil' });
   await court.sendMail([firm], { subject: 'Ladung', requestAck: true });
   await app.start({ mailboxes: [lawyer, firm] });
-  await expect(
-    page.getByRole('button', { name: /^Arbeitsrecht/ }),
-  ).toBeVisible();
+  await expect(app.getButton(/^Arbeitsrecht/)).toBeVisible();
 
   await page
     .getByRole('button', { name: 'Another mailbox needs attention' })
@@ -44,12 +42,10 @@ test('Acceptance check 11: switching the mailbox changes the header, the folders
   await expect(
     page.getByRole('button', { name: `Active: ${firm.name}` }),
   ).toBeVisible();
-  await expect(
-    page.getByRole('button', { name: /^Buchhaltung/ }),
-  ).toBeVisible();
+  await expect(app.getButton(/^Buchhaltung/)).toBeVisible();
   await expect(page.getByText('Arbeitsrecht')).toHaveCount(0);
-  await page.getByRole('button', { name: /^Inbox/ }).click();
-  await expect(page.getByRole('button', { name: /Ladung/ })).toBeVisible();
+  await app.getButton(/^Inbox/).click();
+  await expect(app.getButton(/Ladung/)).toBeVisible();
   await expect(page.getByText('Urteil')).toHaveCount(0);
 });
 
@@ -65,9 +61,7 @@ test('an expired certificate blocks syncing, keeps the cache and can be replaced
   await expect(
     page.getByText(/^Certificate expires in 2\d days$/),
   ).toBeVisible();
-  await expect(
-    page.getByRole('button', { name: 'Inbox, 1 unread' }),
-  ).toBeVisible();
+  await expect(app.getButton('Inbox, 1 unread')).toBeVisible();
 
   backend.clock.advance(22 * DAY_MS);
   await app.restartAndUnlock();
@@ -75,11 +69,11 @@ test('an expired certificate blocks syncing, keeps the cache and can be replaced
     page.getByText('Certificate expired', { exact: true }),
   ).toBeVisible();
   await app.checkAccessibility();
-  await page.getByRole('button', { name: /^Inbox/ }).click();
-  await expect(page.getByRole('button', { name: /Ladung/ })).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await app.getButton(/^Inbox/).click();
+  await expect(app.getButton(/Ladung/)).toBeVisible();
+  await app.getButton('Back').click();
 
-  await page.getByRole('button', { name: 'Replace certificate' }).click();
+  await app.getButton('Replace certificate').click();
   const renewedFirm = await backend.createMailbox({
     safeId: firm.safeId,
     name: firm.name,
@@ -87,12 +81,8 @@ test('an expired certificate blocks syncing, keeps the cache and can be replaced
   await app.addMailbox(renewedFirm);
 
   await expect(page.getByText('Certificate replaced')).toBeVisible();
-  await expect(
-    page.getByRole('button', { name: 'Inbox, 1 unread' }),
-  ).toBeVisible();
-  await expect(
-    page.getByRole('button', { name: 'Replace certificate' }),
-  ).toBeHidden();
+  await expect(app.getButton('Inbox, 1 unread')).toBeVisible();
+  await expect(app.getButton('Replace certificate')).toBeHidden();
 });
 
 test('a mailbox that is already added offers to replace its certificate', async ({
@@ -102,17 +92,17 @@ test('a mailbox that is already added offers to replace its certificate', async 
   lawyer,
 }) => {
   await app.start();
-  await page.getByRole('button', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Add mailbox' }).click();
+  await app.getButton('Settings').click();
+  await app.getButton('Add mailbox').click();
 
   await device.scanCode(await lawyer.createTransferCode());
   await expect(page.getByRole('alert')).toContainText('already added');
   await app.checkAccessibility();
-  await page.getByRole('button', { name: 'Replace certificate' }).click();
+  await app.getButton('Replace certificate').click();
   await app.enterCertificatePin(lawyer.certificatePin);
 
   await expect(page.getByText('Certificate replaced')).toBeVisible();
-  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  await expect(app.getHeading('Settings')).toBeVisible();
   await expect(page.getByRole('button', { name: lawyer.name })).toHaveCount(1);
 });
 
@@ -128,8 +118,8 @@ test('removing the active mailbox activates the other', async ({
   const sheet = await openRemovalSheet(page);
   await sheet.getByRole('button', { name: 'Remove mailbox' }).click();
 
-  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(app.getHeading('Settings')).toBeVisible();
+  await app.getButton('Back').click();
   await expect(
     page.getByRole('button', { name: `Active: ${firm.name}` }),
   ).toBeVisible();
@@ -155,9 +145,7 @@ test('removing the last mailbox deletes its data and returns to Welcome @tablet'
   await app.checkAccessibility();
   await sheet.getByRole('button', { name: 'Remove mailbox' }).click();
 
-  await expect(
-    page.getByRole('heading', { name: 'Your secure mailbox' }),
-  ).toBeVisible();
+  await expect(app.getHeading(/^Your secure mailbox/)).toBeVisible();
   await expect.poll(() => device.listKeychainItems()).toEqual({});
   expect(await device.listFiles()).toEqual([]);
 });

@@ -4,14 +4,14 @@ const NEW_PIN = '135791';
 
 test('the chosen theme survives a restart', async ({ page, app }) => {
   await app.start();
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await app.getButton('Settings').click();
   await expect(page.getByRole('radio', { name: 'System' })).toBeChecked();
 
   await page.getByRole('radio', { name: 'Dark' }).click();
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
   await app.restart();
 
-  await expect(page.getByRole('heading', { name: 'Enter your PIN' })).toHaveCSS(
+  await expect(app.getHeading('Enter your PIN')).toHaveCSS(
     'color',
     'rgb(255, 255, 255)',
   );
@@ -19,13 +19,11 @@ test('the chosen theme survives a restart', async ({ page, app }) => {
 
 test('a changed PIN unlocks after a restart', async ({ page, app }) => {
   await app.start();
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await app.getButton('Settings').click();
 
-  await page.getByRole('button', { name: 'Change PIN' }).click();
+  await app.getButton('Change PIN').click();
   await app.enterPin();
-  await expect(
-    page.getByRole('heading', { name: 'Choose a new PIN' }),
-  ).toBeVisible();
+  await expect(app.getHeading('Choose a new PIN')).toBeVisible();
   await app.enterPin(NEW_PIN);
   await app.enterPin(NEW_PIN);
   await expect(page.getByText('PIN changed')).toBeVisible();
@@ -33,7 +31,7 @@ test('a changed PIN unlocks after a restart', async ({ page, app }) => {
   await app.restart();
   // As with a hardware keyboard.
   await page.getByLabel(/^PIN, /).pressSequentially(NEW_PIN);
-  await expect(page.getByRole('button', { name: /^Inbox/ })).toBeVisible();
+  await expect(app.getButton(/^Inbox/)).toBeVisible();
 });
 
 test('clearing the cache offline warns, wipes the mail and keeps the mailbox', async ({
@@ -45,20 +43,18 @@ test('clearing the cache offline warns, wipes the mail and keeps the mailbox', a
 }) => {
   await court.sendMail([lawyer], { subject: 'Urteil' });
   await app.start();
-  await expect(
-    page.getByRole('button', { name: 'Inbox, 1 unread' }),
-  ).toBeVisible();
+  await expect(app.getButton('Inbox, 1 unread')).toBeVisible();
   await device.setOffline(true);
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await app.getButton('Settings').click();
 
-  await page.getByRole('button', { name: 'Clear cache' }).click();
+  await app.getButton('Clear cache').click();
   const sheet = page.getByRole('dialog', { name: 'Clear the cache?' });
   await expect(sheet).toContainText('Mail cannot be loaded right now');
   await sheet.getByRole('button', { name: 'Clear cache' }).click();
   await expect(page.getByText('Cache cleared')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: /^Inbox/ }).click();
-  await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
+  await app.getButton('Back').click();
+  await app.getButton(/^Inbox/).click();
+  await expect(app.getHeading('Inbox')).toBeVisible();
   await expect(page.getByText('Urteil')).toHaveCount(0);
 });

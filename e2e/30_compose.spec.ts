@@ -1,14 +1,13 @@
-import { ComposePage } from './support/composePage';
 import { createPdfFile } from './support/files';
 import { expect, test } from './support/test';
 
 test('Acceptance check 5: a PDF sent to a directory contact appears in Sent', async ({
   page,
   app,
+  compose,
   device,
   court,
 }) => {
-  const compose = new ComposePage(page);
   const file = await createPdfFile('Berufung.pdf');
   await app.start();
   await compose.startMessage(court.name, 'Berufung Nordlicht');
@@ -36,9 +35,9 @@ test('Acceptance check 5: a PDF sent to a directory contact appears in Sent', as
 test('Acceptance check 6: without a recipient, the field shows an error and nothing is sent', async ({
   page,
   app,
+  compose,
   lawyer,
 }) => {
-  const compose = new ComposePage(page);
   await app.start();
   await compose.getButton('Compose').click();
   await compose.getField('Subject').fill('Fristverlängerung');
@@ -57,10 +56,10 @@ test('Acceptance check 6: without a recipient, the field shows an error and noth
 test('S4, S5: a draft and its file are whole after the app is killed', async ({
   page,
   app,
+  compose,
   device,
   court,
 }) => {
-  const compose = new ComposePage(page);
   await app.start();
   await compose.startMessage(court.name, 'Replik');
   await compose.getField('Message').pressSequentially('Namens des Klägers');
@@ -81,8 +80,8 @@ test('S4, S5: a draft and its file are whole after the app is killed', async ({
 test('typing in the middle of a text keeps the caret, also through a rotation', async ({
   page,
   app,
+  compose,
 }) => {
-  const compose = new ComposePage(page);
   await app.start();
   await compose.getButton('Compose').click();
   await compose.getField('Message').fill('Antrag.');
@@ -100,12 +99,12 @@ test('typing in the middle of a text keeps the caret, also through a rotation', 
 test('a file from another app replaces its earlier version in the open draft', async ({
   page,
   app,
+  compose,
   device,
   court,
   lawyer,
   firm,
 }) => {
-  const compose = new ComposePage(page);
   const newVersion = await createPdfFile('Klage.pdf', { pageCount: 3 });
   await app.start({ mailboxes: [lawyer, firm] });
   await compose.startMessage(court.name, 'Klageschrift');

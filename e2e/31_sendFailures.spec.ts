@@ -1,15 +1,13 @@
 import { closeMailbox } from '../server/src/mailboxes/closeMailbox';
-import { ComposePage } from './support/composePage';
 import { createPdfFile } from './support/files';
 import { expect, test } from './support/test';
 
 test('offline, a send is refused and leaves only on another tap', async ({
-  page,
   app,
+  compose,
   device,
   court,
 }) => {
-  const compose = new ComposePage(page);
   await app.start();
   await compose.startMessage(court.name, 'Einspruch');
   await device.setOffline(true);
@@ -37,10 +35,10 @@ test('offline, a send is refused and leaves only on another tap', async ({
 test('S1: after a lost reply, delivery is unknown until the connection returns', async ({
   page,
   app,
+  compose,
   device,
   court,
 }) => {
-  const compose = new ComposePage(page);
   await app.start();
   await compose.startMessage(court.name, 'Berufung');
   await page.route('**/api/messages', async route => {
@@ -63,13 +61,12 @@ test('S1: after a lost reply, delivery is unknown until the connection returns',
 });
 
 test('S3, S9: a recipient whose mailbox was closed is named, and nobody gets the message', async ({
-  page,
   app,
+  compose,
   backend,
   court,
   colleague,
 }) => {
-  const compose = new ComposePage(page);
   await app.start();
   await compose.startMessage(court.name, 'Vergleich');
   await compose.addRecipient(colleague.name);
@@ -86,10 +83,10 @@ test('S3, S9: a recipient whose mailbox was closed is named, and nobody gets the
 test('an upload shows its progress and can be cancelled', async ({
   page,
   app,
+  compose,
   device,
   court,
 }) => {
-  const compose = new ComposePage(page);
   await app.start();
   await compose.startMessage(court.name, 'Klage');
   await device.pickFiles(compose.getButton('Add files'), [

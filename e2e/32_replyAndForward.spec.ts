@@ -1,4 +1,3 @@
-import { ComposePage } from './support/composePage';
 import { createPdfFile } from './support/files';
 import { expect, test } from './support/test';
 
@@ -16,11 +15,9 @@ test.beforeEach(async ({ page, app, court, lawyer }) => {
 });
 
 test('a reply reaches the sender with the references the right way round @tablet', async ({
-  page,
+  compose,
   court,
 }) => {
-  const compose = new ComposePage(page);
-
   await compose.getButton('Reply').click();
   await expect(compose.getField('Their reference')).toHaveValue('12 O 4711/26');
   await compose.sendMessage();
@@ -34,11 +31,10 @@ test('a reply reaches the sender with the references the right way round @tablet
 });
 
 test('a reply to a court offers to change the recipient for an appeal', async ({
-  page,
   app,
+  compose,
   court,
 }) => {
-  const compose = new ComposePage(page);
   await compose.getButton('Reply').click();
   await compose.getButton('Send').click();
   await expect(compose.reviewSheet).toContainText('goes to the higher court');
@@ -54,9 +50,9 @@ test('a reply to a court offers to change the recipient for an appeal', async ({
 
 test('a forward carries the attachments without transferring them', async ({
   page,
+  compose,
   colleague,
 }) => {
-  const compose = new ComposePage(page);
   await page.route(/\/api\/attachments/, route => route.abort());
 
   await compose.getButton('Forward').click();

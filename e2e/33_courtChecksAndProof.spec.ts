@@ -1,14 +1,13 @@
-import { ComposePage } from './support/composePage';
 import { createPdfFile, createTextFile } from './support/files';
 import { expect, test } from './support/test';
 
 test('S8: one tap repairs the names that a court refuses, and keeps the signature paired', async ({
   page,
   app,
+  compose,
   device,
   court,
 }) => {
-  const compose = new ComposePage(page);
   const name = `Urteil (Abschrift) ${'x'.repeat(80)}.pdf`;
   const repairedName = `Urteil_Abschrift_${'x'.repeat(63)}.pdf`;
   await app.start();
@@ -35,11 +34,11 @@ test('S8: one tap repairs the names that a court refuses, and keeps the signatur
 test('the sent message shows the time and the answer of each recipient @tablet', async ({
   page,
   app,
+  compose,
   device,
   court,
   colleague,
 }) => {
-  const compose = new ComposePage(page);
   await app.start();
   await compose.startMessage(court.name, 'Vergleich');
   await compose.addRecipient(colleague.name);
@@ -68,12 +67,11 @@ test('the sent message shows the time and the answer of each recipient @tablet',
 });
 
 test('the delivery report opens from the sent message', async ({
-  page,
   app,
+  compose,
   device,
   court,
 }) => {
-  const compose = new ComposePage(page);
   await app.start();
   await compose.startMessage(court.name, 'Berufung');
   await compose.sendMessage();

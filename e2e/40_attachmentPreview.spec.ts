@@ -1,4 +1,3 @@
-import { getFileRow, getPdfView } from './support/attachmentLocators';
 import {
   createPdfFile,
   createPhotoFile,
@@ -26,8 +25,8 @@ test('Acceptance check 9: a message and its attachment open offline', async ({
   await app.start();
   await mail.openFolder('Inbox');
   await mail.openMessage('Zustellung');
-  await getFileRow(page, 'Urteil.pdf').click();
-  await expect(getPdfView(page)).toContainText('Urteil.pdf, Seite 1');
+  await mail.getFileRow('Urteil.pdf').click();
+  await expect(mail.getPdfView()).toContainText('Urteil.pdf, Seite 1');
 
   await device.setOffline(true);
   await app.restartAndUnlock();
@@ -36,15 +35,15 @@ test('Acceptance check 9: a message and its attachment open offline', async ({
 
   await expect(mail.getButton(/^Offline/)).toBeVisible();
   await expect(page.getByText('Anliegend das Urteil.')).toBeVisible();
-  await expect(getFileRow(page, 'Urteil.pdf')).toContainText(
+  await expect(mail.getFileRow('Urteil.pdf')).toContainText(
     '· available offline',
   );
-  await expect(getFileRow(page, 'Protokoll.pdf')).toContainText(
+  await expect(mail.getFileRow('Protokoll.pdf')).toContainText(
     'Not available offline',
   );
 
-  await getFileRow(page, 'Urteil.pdf').click();
-  await expect(getPdfView(page)).toContainText('Urteil.pdf, Seite 1');
+  await mail.getFileRow('Urteil.pdf').click();
+  await expect(mail.getPdfView()).toContainText('Urteil.pdf, Seite 1');
   await mail.getButton('Next file').click();
   await expect(mail.getHeading('Not available offline')).toBeVisible();
   await app.checkAccessibility();
@@ -63,7 +62,7 @@ test('A locked PDF opens with its password and jumps to a page', async ({
   await app.start();
   await mail.openFolder('Inbox');
   await mail.openMessage('Akteneinsicht');
-  await getFileRow(page, 'Akte.pdf').click();
+  await mail.getFileRow('Akte.pdf').click();
 
   await page.getByLabel('Password').fill('falsch');
   await mail.getButton('Open PDF').click();
@@ -77,7 +76,7 @@ test('A locked PDF opens with its password and jumps to a page', async ({
   await app.checkAccessibility();
   await mail.getButton('Go').click();
   await expect(
-    getPdfView(page).getByText('Akte.pdf, Seite 9'),
+    mail.getPdfView().getByText('Akte.pdf, Seite 9'),
   ).toBeInViewport();
   await expect(mail.getButton(/^Page 9 of 14/)).toBeVisible();
 });
@@ -98,7 +97,7 @@ test('A photo zooms, and files without a preview say why', async ({
   await app.start();
   await mail.openFolder('Inbox');
   await mail.openMessage('Anlagen');
-  await getFileRow(page, 'Schaden.png').click();
+  await mail.getFileRow('Schaden.png').click();
   const photo = page.getByRole('img', { name: 'Schaden.png' }).first();
   const getZoom = async () =>
     ((await photo.boundingBox())?.width ?? 0) /

@@ -1,5 +1,3 @@
-import { getFileRow } from './support/attachmentLocators';
-import { ComposePage } from './support/composePage';
 import type { DeviceDriver } from './support/device';
 import { createPdfFile, createTextFile } from './support/files';
 import { test } from './support/mailScreens';
@@ -17,14 +15,13 @@ async function findPlainCopies(device: DeviceDriver): Promise<string[]> {
 }
 
 test('A file goes to another app, and its edited copy returns in a reply', async ({
-  page,
   app,
   mail,
+  compose,
   device,
   colleague,
   lawyer,
 }) => {
-  const compose = new ComposePage(page);
   const fileName = 'Anlage #3 – 50% & mehr.pdf';
   const original = await createPdfFile(fileName);
   const edited = await createPdfFile(fileName, { pageCount: 2 });
@@ -35,7 +32,7 @@ test('A file goes to another app, and its edited copy returns in a reply', async
   await app.start();
   await mail.openFolder('Inbox');
   await mail.openMessage('Vergleich');
-  await getFileRow(page, fileName).click();
+  await mail.getFileRow(fileName).click();
 
   await mail.getButton('Open in…').click();
   await expect(mail.getHeading('Bring your changes back')).toBeVisible();
@@ -49,7 +46,7 @@ test('A file goes to another app, and its edited copy returns in a reply', async
   await device.shareFilesWithApp([edited]);
   await app.enterPin();
   await mail.getButton(/^Reply to Markus Muster/).click();
-  await getFileRow(page, fileName).click();
+  await mail.getFileRow(fileName).click();
   await mail.getButton('Preview').click();
   await expect(mail.getButton(/^Page 1 of 2/)).toBeVisible();
   await mail.getButton('Close').click();
@@ -117,11 +114,11 @@ test('A PDF sent with a receipt request arrives byte for byte and is confirmed',
   page,
   app,
   mail,
+  compose,
   device,
   lawyer,
   colleague,
 }) => {
-  const compose = new ComposePage(page);
   const brief = await createPdfFile('Schriftsatz.pdf', { pageCount: 3 });
   const switchMailbox = async (name: string) => {
     await mail.getButton('Back').click();
@@ -135,17 +132,17 @@ test('A PDF sent with a receipt request arrives byte for byte and is confirmed',
   await compose.startMessage(colleague.name, 'Zustellung');
   await page.getByRole('switch', { name: 'Request receipt' }).click();
   await device.pickFiles(mail.getButton('Add files'), [brief]);
-  await expect(getFileRow(page, brief.name)).toBeVisible();
+  await expect(mail.getFileRow(brief.name)).toBeVisible();
   await compose.sendMessage();
   await expect(compose.deliveredHeading).toBeVisible();
-  await expect(getFileRow(page, brief.name)).toContainText(
+  await expect(mail.getFileRow(brief.name)).toContainText(
     '· available offline',
   );
 
   await switchMailbox(colleague.name);
   await mail.openFolder('Inbox');
   await mail.openMessage('Zustellung');
-  await getFileRow(page, brief.name).click();
+  await mail.getFileRow(brief.name).click();
   await expect(mail.getButton(/^Page 1 of/)).toBeVisible();
   expect(brief).toMatchObject(await device.saveFile(mail.getButton('Save')));
   await mail.getButton('Close').click();

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
-import { getPdfView } from './support/attachmentLocators';
+import type { AppDriver } from './support/app';
 import { ScreenTour } from './support/screenTour';
 import { expect, test } from './support/test';
 
@@ -12,9 +12,9 @@ const MIN_LIGHT_CHANNEL = 200;
 const MAX_LIGHT_PIXEL_SHARE = 0.05;
 
 /** Leaves out PDF pages and the camera picture, which have no theme. */
-async function getLightPixelShare(page: Page): Promise<number> {
+async function getLightPixelShare(page: Page, app: AppDriver): Promise<number> {
   const mask = [
-    getPdfView(page),
+    app.getPdfView(),
     page.getByRole('group', { name: 'Test codes' }),
   ];
   const { data, width, height } = PNG.sync.read(
@@ -45,7 +45,7 @@ test('Acceptance check 12: with the system set to dark, every screen is dark and
   test.slow();
   const tour = new ScreenTour({ page, app, device, backend }, screenName =>
     test.step(screenName, async () => {
-      expect(await getLightPixelShare(page)).toBeLessThan(
+      expect(await getLightPixelShare(page, app)).toBeLessThan(
         MAX_LIGHT_PIXEL_SHARE,
       );
       await app.checkAccessibility();

@@ -5,6 +5,7 @@ import type { DevMailbox } from '../../dev/backend/devMailbox';
 import { createI18n } from '../../src/i18n/createI18n';
 import { checkAccessibility } from './accessibility';
 import type { DeviceDriver } from './device';
+import { ScreenLocators } from './screenLocators';
 
 export const APP_PIN = '246810';
 
@@ -17,16 +18,17 @@ interface StartOptions {
 }
 
 /** The steps through the app's screens that many flows begin with. */
-export class AppDriver {
+export class AppDriver extends ScreenLocators {
   /** The app's texts in the test's locale. */
   readonly t: TFunction;
 
   constructor(
-    private readonly page: Page,
+    page: Page,
     private readonly device: DeviceDriver,
     private readonly defaultMailbox: DevMailbox,
     locale: string,
   ) {
+    super(page);
     this.t = createI18n([locale]).t;
   }
 
@@ -87,9 +89,9 @@ export class AppDriver {
 
   async setUpPin(): Promise<void> {
     await this.getHeading(this.t('onboarding.appPin.title')).waitFor();
-    await this.enterPin();
+    await this.typePin();
     await this.getHeading(this.t('unlock.repeatPin')).waitFor();
-    await this.enterPin();
+    await this.typePin();
   }
 
   async enterPin(pin = APP_PIN): Promise<void> {
@@ -105,7 +107,7 @@ export class AppDriver {
 
   async restartAndUnlock(): Promise<void> {
     await this.restart();
-    await this.enterPin();
+    await this.typePin();
     await expect(this.getHeading(this.t('unlock.title'))).toBeHidden();
   }
 
@@ -113,17 +115,14 @@ export class AppDriver {
     return checkAccessibility(this.page);
   }
 
-  private getButton(name: string): Locator {
-    return this.page.getByRole('button', { name, exact: true });
-  }
-
-  private getHeading(name: string): Locator {
-    return this.page.getByRole('heading', { name });
-  }
-
-  private getSwitcher({ name }: DevMailbox): Locator {
+  getSwitcher({ name }: DevMailbox): Locator {
     return this.page.getByRole('button', {
       name: this.t('mailboxes.switcher', { name }),
     });
+  }
+
+  /** As with a hardware keyboard, which is quicker than the taps of `enterPin`. */
+  private typePin(): Promise<void> {
+    return this.page.getByLabel(/^PIN, /).fill(APP_PIN);
   }
 }

@@ -1,26 +1,17 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { ScreenLocators } from './screenLocators';
+
 /** The Compose screen and its sheets, in English. */
-export class ComposePage {
+export class ComposePage extends ScreenLocators {
   readonly reviewSheet: Locator;
   /** The heading of the delivery panel, which opens after a send. */
   readonly deliveredHeading: Locator;
 
-  constructor(private readonly page: Page) {
+  constructor(page: Page) {
+    super(page);
     this.reviewSheet = page.getByRole('dialog', { name: 'Check and send' });
     this.deliveredHeading = page.getByRole('heading', { name: 'Delivered' });
-  }
-
-  getButton(name: string | RegExp): Locator {
-    return this.page.getByRole('button', { name, exact: true });
-  }
-
-  getField(name: string): Locator {
-    return this.page.getByRole('textbox', { name, exact: true });
-  }
-
-  getAlert(text: string): Locator {
-    return this.page.getByRole('alert').filter({ hasText: text });
   }
 
   /** From the folder list. */
@@ -39,9 +30,7 @@ export class ComposePage {
     await this.page
       .getByRole('searchbox', { name: 'Search the directory' })
       .fill(name);
-    await this.page
-      .getByRole('checkbox', { name: `Select ${name}`, exact: true })
-      .click();
+    await this.getEntryCheckbox(name).click();
     await this.getButton('Add 1 recipient').click();
   }
 

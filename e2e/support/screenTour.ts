@@ -3,7 +3,6 @@ import type { Locator, Page } from '@playwright/test';
 import type { DevBackend } from '../../dev/backend/devBackend';
 import { waitForAnimations } from './animations';
 import type { AppDriver } from './app';
-import { getPdfView } from './attachmentLocators';
 import type { DeviceDriver } from './device';
 import { createPdfFile } from './files';
 
@@ -70,11 +69,11 @@ export class ScreenTour {
   }
 
   async visitReading(): Promise<void> {
-    const { app, page } = this;
+    const { app } = this;
     const { t } = app;
-    const inbox = this.getButton(new RegExp(`^${t('folders.names.inbox')}, `));
-    const judgmentRow = this.getButton(/, Endurteil vom /);
-    const judgmentFile = this.getButton(/^Endurteil_/);
+    const inbox = app.getButton(new RegExp(`^${t('folders.names.inbox')}, `));
+    const judgmentRow = app.getButton(/, Endurteil vom /);
+    const judgmentFile = app.getButton(/^Endurteil_/);
     await this.visitScreen('folders', inbox);
     await inbox.click();
     await this.visitScreen('inbox', judgmentRow);
@@ -83,7 +82,7 @@ export class ScreenTour {
     await judgmentFile.click();
     await this.visitScreen(
       'preview',
-      getPdfView(page).getByText('IM NAMEN DES VOLKES'),
+      app.getPdfView().getByText('IM NAMEN DES VOLKES'),
     );
     await this.tapButton(t('common.close'));
 
@@ -109,7 +108,7 @@ export class ScreenTour {
     await this.tapButton(t('messages.actions.move'));
     await this.visitHeading('move', t('messages.move.title', { count: 1 }));
     await this.tapButton(new RegExp(`^${t('folders.names.trash')}`));
-    await this.visitScreen('offlineInbox', this.getButton(t('messages.undo')));
+    await this.visitScreen('offlineInbox', app.getButton(t('messages.undo')));
 
     await this.tapButton(new RegExp(`^${t('queue.failures.offline.title')}, `));
     await this.visitHeading('waitingActions', t('queue.title'));
@@ -139,8 +138,8 @@ export class ScreenTour {
     await court.click();
     await this.visitScreen('directory', court);
     await this.tapButton(t('directory.addRecipients', { count: 1 }));
-    await page
-      .getByRole('textbox', { name: t('compose.fields.subject') })
+    await app
+      .getField(t('compose.fields.subject'))
       .fill('Klage Nordlicht ./. Seeblick');
     await this.visitHeading('compose', t('compose.titles.new'));
     await this.tapButton(t('compose.send.action'));
@@ -165,23 +164,16 @@ export class ScreenTour {
     await this.visitScreen('mailboxSettings', page.getByText(lawyer.safeId));
     await this.tapButton(t('common.back'));
     await this.tapButton(t('common.back'));
-    await this.tapButton(t('mailboxes.switcher', { name: lawyer.name }));
+    await app.getSwitcher(lawyer).click();
     await this.visitHeading('switcher', t('mailboxes.title'));
   }
 
-  private getButton(name: string | RegExp): Locator {
-    return this.page.getByRole('button', { name, exact: true });
-  }
-
   private tapButton(name: string | RegExp): Promise<void> {
-    return this.getButton(name).click();
+    return this.app.getButton(name).click();
   }
 
   private visitHeading(screenName: string, heading: string): Promise<void> {
-    return this.visitScreen(
-      screenName,
-      this.page.getByRole('heading', { name: heading, exact: true }),
-    );
+    return this.visitScreen(screenName, this.app.getHeading(heading));
   }
 
   private async visitScreen(

@@ -6,6 +6,7 @@ import { loadTestKeys } from '../../dev/backend/testKeys';
 import type { LoginRole } from '../../dev/backend/testLogins';
 import { createTemporaryDatabase } from '../../dev/database/databases';
 import { AppDriver } from './app';
+import { ComposePage } from './composePage';
 import { DeviceDriver } from './device';
 import { startPreviewServer } from './previewServer';
 import { getTestRun } from './testRun';
@@ -13,6 +14,7 @@ import { getTestRun } from './testRun';
 interface Fixtures extends Record<LoginRole, DevMailbox> {
   app: AppDriver;
   backend: DevBackend;
+  compose: ComposePage;
   device: DeviceDriver;
 }
 
@@ -78,6 +80,8 @@ export const test = baseTest.extend<Fixtures, WorkerFixtures>({
 
   app: ({ page, device, lawyer, locale }, provide) =>
     provide(new AppDriver(page, device, lawyer, locale ?? 'en')),
+
+  compose: ({ page }, provide) => provide(new ComposePage(page)),
 
   lawyer: ({ backend }, provide) =>
     provideSignedIn(backend.mailboxes.lawyer, provide),
