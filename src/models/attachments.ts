@@ -92,6 +92,8 @@ export interface MessageFiles {
 
 export interface FileExport {
   messageId: string;
+  /** Server time in milliseconds since the epoch. */
+  exportedAt: number;
 }
 
 export interface AttachmentsState {

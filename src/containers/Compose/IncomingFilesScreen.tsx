@@ -19,6 +19,7 @@ import { FileSummaryCard } from './FileSummaryCard';
 import { IncomingDestinations } from './IncomingDestinations';
 import { IncomingMailboxes } from './IncomingMailboxes';
 import { useAttachResultSheets } from './useAttachResultSheets';
+import { useSwitchToExportingMailbox } from './useSwitchToExportingMailbox';
 
 /** Asks where the files that another app shared should go. */
 export function IncomingFilesScreen({
@@ -34,6 +35,7 @@ export function IncomingFilesScreen({
   const hasDestinationRef = useRef(false);
   const [failedFileName] = failedFileNames;
 
+  useSwitchToExportingMailbox();
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {

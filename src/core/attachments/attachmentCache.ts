@@ -157,7 +157,8 @@ export class AttachmentCache extends AttachmentsPublisher {
   }
 
   recordExport(messageId: string): Promise<void> {
-    const lastExport = { messageId };
+    const exportedAt = this.context.serverClock.getTime();
+    const lastExport = { messageId, exportedAt };
     this.publish({ lastExport });
     return this.history.saveLastExport(lastExport);
   }

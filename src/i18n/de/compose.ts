@@ -138,7 +138,7 @@ export const compose: typeof english = {
     too_large:
       'Die Anhänge überschreiten die Grenze des Servers. Entfernen Sie Dateien.',
     upload_quota_exceeded:
-      'Auf dem Server liegen zu viele ungesendete Dateien dieses Postfachs. Der Platz wird binnen 24 Stunden frei.',
+      'Andere Geräte laden gerade zu viele Dateien in dieses Postfach hoch. Senden Sie gleich noch einmal.',
     refused:
       'Der Server hat die Nachricht nicht angenommen. Prüfen Sie sie und senden Sie erneut.',
     disk_full:

@@ -128,7 +128,7 @@ export const compose = {
     too_large:
       'The attachments are over the server’s limit. Remove some files.',
     upload_quota_exceeded:
-      'The server holds too many unsent files of this mailbox. It frees the space within 24 hours.',
+      'Other devices are uploading too much to this mailbox right now. Send again in a moment.',
     refused: 'The server did not accept the message. Check it and send again.',
     disk_full: 'This device’s storage is full. Free up space and send again.',
     storage: 'The message could not be saved on the device. Send again.',

@@ -59,6 +59,51 @@ test('a file goes into a reply to the message that a file last left from', async
   expect(getButton(/^Vollmacht\.pdf, /)).toBeOnTheScreen();
 });
 
+describe('after a file left from a mailbox that is no longer active', () => {
+  beforeEach(async () => {
+    const { firm, lawyer } = fakes.server;
+    const files = [{ fileName: 'Urteil.pdf' }, { fileName: 'Protokoll.pdf' }];
+    lawyer.addMessage({ subject: 'Zustellung', files });
+    await renderUnlockedApp(fakes, [lawyer, firm]);
+    await pressButton(/^Inbox/);
+    await pressButton(/Zustellung/);
+    await pressButton('Open all in…');
+    await pressButton('Continue');
+    await pressButton('Back');
+    await pressButton('Back');
+    await pressButton(/^Switch mailbox/);
+    await pressButton(/^Berger & Kollegen/);
+  });
+
+  test('the screen starts on that mailbox', async () => {
+    await receiveFile();
+
+    expect(
+      screen.getByRole('radio', { name: 'Dr. Anna Berger' }),
+    ).toBeChecked();
+  });
+
+  test('another mailbox can still be chosen', async () => {
+    await receiveFile();
+
+    await pressOption('radio', 'Berger & Kollegen');
+
+    expect(
+      screen.getByRole('radio', { name: 'Berger & Kollegen' }),
+    ).toBeChecked();
+  });
+
+  test('an open draft keeps its mailbox active', async () => {
+    await pressButton('Compose');
+
+    await receiveFile();
+
+    expect(
+      screen.getByRole('radio', { name: 'Berger & Kollegen' }),
+    ).toBeChecked();
+  });
+});
+
 test('a message whose delivery is unknown is not offered', async () => {
   await renderDraft(fakes);
   fakes.server.dropRequests(SEND_ROUTE);
