@@ -11,10 +11,11 @@ const MIN_LIGHT_CHANNEL = 200;
 /** White text stays under this share; one light card or header exceeds it. */
 const MAX_LIGHT_PIXEL_SHARE = 0.05;
 
-/** Leaves out PDF pages and the camera picture, which have no theme. */
+/** Leaves out PDF pages, the camera picture, and toasts, which are inverted. */
 async function getLightPixelShare(page: Page, app: AppDriver): Promise<number> {
   const mask = [
     app.getPdfView(),
+    page.getByRole('status'),
     page.getByRole('group', { name: 'Test codes' }),
   ];
   const { data, width, height } = PNG.sync.read(

@@ -32,7 +32,7 @@ const PICTURES: Picture[] = [
   },
   {
     fileName: 'tablet.png',
-    viewport: { width: 1194, height: 834 },
+    viewport: { width: 1280, height: 880 },
     columnCount: 1,
     screens: { message: 'light' },
   },
