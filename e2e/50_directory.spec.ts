@@ -3,19 +3,7 @@ import { range } from 'es-toolkit';
 
 import { closeMailbox } from '../server/src/mailboxes/closeMailbox';
 import { importMailboxes } from '../server/src/mailboxes/importMailboxes';
-import { ComposePage } from './support/composePage';
 import { expect, test } from './support/test';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function getCheckbox(page: Page, entryName: string) {
-  return page.getByRole('checkbox', {
-    name: `Select ${entryName}`,
-    exact: true,
-  });
-}
 
 function typeQuery(page: Page, text: string) {
   return page
@@ -26,23 +14,23 @@ function typeQuery(page: Page, text: string) {
 test('picks from two searches start a message that reaches both @tablet', async ({
   page,
   app,
+  compose,
   backend,
   colleague,
 }) => {
   await app.start();
-  await getButton(page, 'Directory').click();
+  await app.getButton('Directory').click();
 
   await typeQuery(page, 'lg muenchen');
   await expect(
     page.getByText('Two courts have nearly this name.'),
   ).toBeVisible();
-  await getCheckbox(page, 'Landgericht München II').click();
+  await app.getEntryCheckbox('Landgericht München II').click();
   await app.checkAccessibility();
   await typeQuery(page, 'RA Marcus Mustre');
-  await expect(getButton(page, /^Markus Muster, .*Similar$/)).toBeVisible();
-  await getCheckbox(page, 'Markus Muster').click();
-  await getButton(page, 'Write to 2 recipients').click();
-  const compose = new ComposePage(page);
+  await expect(app.getButton(/^Markus Muster, .*Similar$/)).toBeVisible();
+  await app.getEntryCheckbox('Markus Muster').click();
+  await app.getButton('Write to 2 recipients').click();
   await compose.getField('Subject').fill('Klage');
   await compose.sendMessage();
 
@@ -62,18 +50,18 @@ test('rows keep their position when the backend answers', async ({
   app,
 }) => {
   await app.start();
-  await getButton(page, 'Directory').click();
+  await app.getButton('Directory').click();
   const heldRoute = new Promise<Route>(
     resolve => void page.route('**/api/directory?*', resolve),
   );
   await typeQuery(page, 'lg muenchen');
-  const checkbox = getCheckbox(page, 'Landgericht München II');
+  const checkbox = app.getEntryCheckbox('Landgericht München II');
   const initialBox = await checkbox.boundingBox();
 
   await (await heldRoute).continue();
 
   await expect(
-    getCheckbox(page, 'Staatsanwaltschaft beim Landgericht München I'),
+    app.getEntryCheckbox('Staatsanwaltschaft beim Landgericht München I'),
   ).toBeVisible();
   expect(await checkbox.boundingBox()).toEqual(initialBox);
 });
@@ -86,24 +74,24 @@ test('L5: a favourite and all courts are found offline after a restart', async (
 }) => {
   const eric = await backend.createMailbox({ name: 'Éric Lefèvre' });
   await app.start();
-  await getButton(page, 'Directory').click();
+  await app.getButton('Directory').click();
   await typeQuery(page, eric.safeId.toLowerCase());
-  await getButton(page, /^Éric Lefèvre/).click();
+  await app.getButton(/^Éric Lefèvre/).click();
   await expect(page.getByRole('dialog').getByText(eric.safeId)).toBeVisible();
-  await getButton(page, 'Add to favourites').click();
-  await expect(getButton(page, 'Remove from favourites')).toBeVisible();
+  await app.getButton('Add to favourites').click();
+  await expect(app.getButton('Remove from favourites')).toBeVisible();
   await app.checkAccessibility();
 
   await device.setOffline(true);
   await app.restartAndUnlock();
-  await getButton(page, 'Directory').click();
+  await app.getButton('Directory').click();
 
   await expect(page.getByRole('heading', { name: 'Favourites' })).toBeVisible();
   await typeQuery(page, 'eric');
-  await expect(getCheckbox(page, 'Éric Lefèvre')).toBeVisible();
+  await expect(app.getEntryCheckbox('Éric Lefèvre')).toBeVisible();
   await typeQuery(page, 'OLG Ffm');
   await expect(
-    getCheckbox(page, 'Oberlandesgericht Frankfurt am Main'),
+    app.getEntryCheckbox('Oberlandesgericht Frankfurt am Main'),
   ).toBeVisible();
   await expect(
     page.getByText(
@@ -122,14 +110,14 @@ test('S9: a recent recipient whose mailbox was closed cannot be picked', async (
   await lawyer.sendMail([colleague], { subject: 'Vergleich' });
   await closeMailbox(backend.context, colleague.safeId);
   await app.start();
-  await getButton(page, 'Directory').click();
+  await app.getButton('Directory').click();
 
-  await getButton(page, /^Markus Muster, .*Cannot receive mail$/).click();
+  await app.getButton(/^Markus Muster, .*Cannot receive mail$/).click();
 
   await expect(
     page.getByText('Markus Muster cannot receive mail.'),
   ).toBeVisible();
-  await expect(getButton(page, 'Select as recipient')).toBeHidden();
+  await expect(app.getButton('Select as recipient')).toBeHidden();
 });
 
 test('scrolling loads further pages', async ({ page, app, backend }) => {
@@ -142,15 +130,15 @@ test('scrolling loads further pages', async ({ page, app, backend }) => {
     })),
   );
   await app.start();
-  await getButton(page, 'Directory').click();
+  await app.getButton('Directory').click();
   await typeQuery(page, 'Udo Zeller');
-  await getButton(page, /^Udo Zeller 12/).hover();
+  await app.getButton(/^Udo Zeller 12/).hover();
 
   await expect
     .poll(
       async () => {
         await page.mouse.wheel(0, 600);
-        return getButton(page, /^Udo Zeller 59/).count();
+        return app.getButton(/^Udo Zeller 59/).count();
       },
       { intervals: [100] },
     )

@@ -1,16 +1,16 @@
 import type { DirectoryEntry } from '@siegelpost/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
+import { LabeledValue } from '../../components/LabeledValue';
+import { CancelButton } from '../../components/sheets/CancelButton';
 import { SheetLayout } from '../../components/sheets/SheetLayout';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectIsFavourite, setFavourite } from '../../reducers/directory';
-import { Text } from '../../styles/Text';
 import { formatAddress } from './address';
 import type { SelectionStatus } from './useRecipientSelection';
 
@@ -38,12 +38,7 @@ export function EntrySheet({
   );
 
   const isNameLong = entry.name.length > MAX_TITLE_LENGTH;
-  const fields = [
-    { label: t('directory.fullName'), value: isNameLong ? entry.name : null },
-    { label: t('directory.firm'), value: entry.firm },
-    { label: t('directory.address'), value: formatAddress(entry) },
-    { label: t('directory.safeId'), value: entry.safeId },
-  ].filter(({ value }) => value);
+  const address = formatAddress(entry);
 
   const toggleFavourite = (): void => {
     dispatch(setFavourite(accountId, entry, !isFavourite)).catch(showError);
@@ -66,16 +61,16 @@ export function EntrySheet({
         />
       )}
       <Card>
-        {fields.map(({ label, value }) => (
-          <View key={label} accessible className="gap-0.5 px-4 py-3">
-            <Text size="xs" color="muted">
-              {label}
-            </Text>
-            <Text selectable weight="semibold">
-              {value}
-            </Text>
-          </View>
-        ))}
+        {isNameLong && (
+          <LabeledValue label={t('directory.fullName')} value={entry.name} />
+        )}
+        {entry.firm ? (
+          <LabeledValue label={t('directory.firm')} value={entry.firm} />
+        ) : null}
+        {address ? (
+          <LabeledValue label={t('directory.address')} value={address} />
+        ) : null}
+        <LabeledValue label={t('common.safeId')} value={entry.safeId} />
       </Card>
       {status === 'selectable' && (
         <Button label={t('directory.select')} onPress={() => onClose(true)} />
@@ -95,12 +90,7 @@ export function EntrySheet({
         )}
         onPress={toggleFavourite}
       />
-      <Button
-        variant="link"
-        size="small"
-        label={t('common.close')}
-        onPress={() => onClose(false)}
-      />
+      <CancelButton label={t('common.close')} onPress={() => onClose(false)} />
     </SheetLayout>
   );
 }

@@ -36,14 +36,8 @@ export function SearchStatus({
         icon="alert-outline"
         title={t('directory.searchFailed')}
         text={getErrorText(error)}
-      >
-        <Button
-          variant="secondary"
-          size="small"
-          label={t('common.retry')}
-          onPress={() => void search.loadNextPage()}
-        />
-      </EmptyState>
+        onRetry={() => void search.loadNextPage()}
+      />
     );
   }
   if (hasRows) {

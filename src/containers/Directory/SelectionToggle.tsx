@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
+import { SelectionMark } from '../../components/SelectionMark';
 import { Icon } from '../../styles/Icon';
 
 interface SelectionToggleProps {
@@ -23,9 +24,7 @@ export function SelectionToggle({
       className="w-14 items-center justify-center active:opacity-50"
     >
       {isSelected ? (
-        <View className="h-7 w-7 items-center justify-center rounded-full bg-accent">
-          <Icon name="check" size={20} color="black" />
-        </View>
+        <SelectionMark isSelected />
       ) : (
         <Icon name="plus-circle-outline" size={26} color="muted" />
       )}

@@ -60,7 +60,6 @@ export const directory: typeof english = {
   fullName: 'Vollständiger Name',
   firm: 'Kanzlei',
   address: 'Anschrift',
-  safeId: 'SAFE-ID',
   recipientLimit: 'Eine Nachricht kann höchstens {{limit}} Empfänger haben.',
   addRecipients_one: '{{count}} Empfänger hinzufügen',
   addRecipients_other: '{{count}} Empfänger hinzufügen',

@@ -58,7 +58,6 @@ export const directory = {
   fullName: 'Full name',
   firm: 'Firm',
   address: 'Address',
-  safeId: 'SAFE-ID',
   recipientLimit: 'A message can have at most {{limit}} recipients.',
   addRecipients_one: 'Add {{count}} recipient',
   addRecipients_other: 'Add {{count}} recipients',
