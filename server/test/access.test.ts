@@ -43,14 +43,14 @@ afterAll(() => void unsubscribe('fastify.initialization', recordRoutes));
 const backend = setUpTestBackend();
 let owner: TestMailbox;
 let ownerResources: Resources;
-let stranger: TestMailbox;
+let otherMailbox: TestMailbox;
 let revoked: TestMailbox;
 let revokedResources: Resources;
 
 beforeAll(async () => {
   owner = await backend.createMailbox();
   ownerResources = await createResources(owner);
-  stranger = await backend.createMailbox();
+  otherMailbox = await backend.createMailbox();
   revoked = await backend.createMailbox();
   revokedResources = await createResources(revoked);
   await revokeCertificate(backend.context, revoked.credentials.fingerprint);
@@ -111,16 +111,16 @@ describe.each(AUTHENTICATED_ROUTES)('$route', route => {
 test.each(AUTHENTICATED_ROUTES.filter(route => route.foreignError))(
   "$route refuses another mailbox's id",
   async route => {
-    const response = await callRoute(stranger, route, ownerResources);
+    const response = await callRoute(otherMailbox, route, ownerResources);
 
     expectError(response, route.foreignError!);
   },
 );
 
 test("a message cannot be moved into another mailbox's folder", async () => {
-  const { id } = await stranger.sendMessage([stranger]);
+  const { id } = await otherMailbox.sendMessage([otherMailbox]);
 
-  const response = await stranger.request('POST', `/messages/${id}/move`, {
+  const response = await otherMailbox.request('POST', `/messages/${id}/move`, {
     body: { folderId: ownerResources.inboxId },
   });
 

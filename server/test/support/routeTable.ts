@@ -9,7 +9,7 @@ import {
   type TestMailbox,
 } from '../../../dev/client/testMailbox';
 
-/** One of each thing that a mailbox owns. */
+/** One of each resource that a mailbox owns. */
 export interface Resources {
   safeId: string;
   cursor: string;

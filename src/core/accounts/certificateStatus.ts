@@ -11,7 +11,7 @@ export type CertificateStatus =
   /** `dayCount` counts calendar days in Berlin; 0 means later today. */
   | { kind: 'expiring'; dayCount: number };
 
-/** The most serious thing to say about an account's certificate at `time`. */
+/** The most severe status of an account's certificate at `time`. */
 export function getCertificateStatus(
   { certificateExpiry, isCertificateLost }: Account,
   failure: AuthenticationFailure | null,
