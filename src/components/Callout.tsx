@@ -26,7 +26,6 @@ interface CalloutProps {
   isAlert?: boolean;
   /** Buttons under the text, skipping `false`; not together with `onPress`. */
   actions?: readonly (CalloutAction | false)[];
-  children?: ReactNode;
   className?: string;
 }
 
@@ -39,7 +38,6 @@ export function Callout({
   onPress,
   isAlert = false,
   actions = [],
-  children,
   className,
 }: CalloutProps): ReactNode {
   useAnnouncement(isAlert ? compact([title, text]).join('. ') : null);
@@ -91,7 +89,6 @@ export function Callout({
           ))}
         </View>
       )}
-      {children}
     </View>
   );
 }

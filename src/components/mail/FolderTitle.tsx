@@ -34,6 +34,7 @@ export function FolderTitle({
   subtitle,
 }: FolderTitleProps): ReactNode {
   const { t } = useTranslation();
+  const name = getFolderName(folder, t);
   return (
     <View
       className={clsx(
@@ -49,10 +50,10 @@ export function FolderTitle({
         <Text
           size="base"
           weight={isBold ? 'bold' : 'medium'}
-          numberOfLines={1}
-          ellipsizeMode="middle"
+          // Wrapping would split a single word at an arbitrary letter.
+          numberOfLines={name.includes(' ') ? 2 : 1}
         >
-          {getFolderName(folder, t)}
+          {name}
         </Text>
         {subtitle ? (
           <Text size="xs" color="muted" numberOfLines={2}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { sortCriticalFirst } from '../../core/mail/noticeOrder';
+import { useActiveAccount } from '../../hooks/useActiveAccount';
 import { useActiveMail } from '../../hooks/useActiveMail';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useQueueFailure } from '../../hooks/useQueueFailure';
@@ -9,7 +10,8 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { isAnswer } from '../../models/pendingAction';
 import { listOpened } from '../../reducers/selection';
 import { Callout } from '../Callout';
-import { CertificateBanner } from '../CertificateBanner';
+import { CertificateCallout } from '../mailboxes/CertificateCallout';
+import { LostMailboxesCallout } from '../mailboxes/LostMailboxesCallout';
 import { UnsentCard } from '../outbox/UnsentCard';
 import { NoticeCard } from './NoticeCard';
 import { NoticeSummary } from './NoticeSummary';
@@ -21,6 +23,7 @@ export function MailboxWarnings(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const account = useActiveAccount();
   const queueFailure = useQueueFailure();
   const notices = useActiveMail(mail => mail.notices);
   const answerCount = useActiveMail(
@@ -32,7 +35,8 @@ export function MailboxWarnings(): ReactNode {
 
   return (
     <>
-      <CertificateBanner />
+      <CertificateCallout account={account} />
+      <LostMailboxesCallout />
       {queueFailure && answerCount > 0 && (
         <Callout
           tone="danger"

@@ -5,7 +5,6 @@ import { useActiveMail } from '../../hooks/useActiveMail';
 import { useMailboxRefresh } from '../../hooks/useMailboxRefresh';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOffline } from '../../reducers/connection';
-import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { ListSkeleton } from '../ListSkeleton';
 import { FAILURE_STYLES } from './failureStyles';
@@ -29,14 +28,8 @@ export function NotLoadedState(): ReactNode {
           : t('queue.notLoaded')
       }
       text={t(`queue.failures.${failure}.text`)}
-    >
-      <Button
-        variant="secondary"
-        size="small"
-        label={t('common.retry')}
-        isBusy={isRefreshing}
-        onPress={startRefresh}
-      />
-    </EmptyState>
+      isRetrying={isRefreshing}
+      onRetry={startRefresh}
+    />
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useActiveAccount } from '../../hooks/useActiveAccount';
 import { useActiveMail } from '../../hooks/useActiveMail';
@@ -12,7 +11,6 @@ import type { MailMessage } from '../../models/mail';
 import type { ActionNotice } from '../../models/pendingAction';
 import { dismissNotice } from '../../reducers/mail';
 import { listOpened, messageOpened } from '../../reducers/selection';
-import { Button } from '../Button';
 import { Callout } from '../Callout';
 import { getNoticeTexts } from './noticeTexts';
 
@@ -55,25 +53,14 @@ export function NoticeCard({ notice }: { notice: ActionNotice }): ReactNode {
       icon="alert-outline"
       title={title}
       text={text}
-    >
-      <View className="flex-row flex-wrap gap-2">
-        {message && message.id !== openMessageId && (
-          <Button
-            variant="secondary"
-            size="small"
-            label={t('queue.notices.openMessage')}
-            onPress={() => handleOpen(message)}
-            className="grow"
-          />
-        )}
-        <Button
-          variant="secondary"
-          size="small"
-          label={t('queue.notices.dismiss')}
-          onPress={handleDismiss}
-          className="grow"
-        />
-      </View>
-    </Callout>
+      actions={[
+        message !== undefined &&
+          message.id !== openMessageId && {
+            label: t('queue.notices.openMessage'),
+            onPress: () => handleOpen(message),
+          },
+        { label: t('common.dismiss'), onPress: handleDismiss },
+      ]}
+    />
   );
 }

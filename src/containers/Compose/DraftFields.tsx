@@ -1,12 +1,13 @@
 import { clsx } from 'clsx';
 import { type ReactNode, type RefObject, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextInput, useWindowDimensions, View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { DraftTextField } from '../../core/outbox/draftValidation';
 import { useActiveAccount } from '../../hooks/useActiveAccount';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { isEditable } from '../../models/outbox';
 import { selectDraft, updateDraft } from '../../reducers/outbox';
@@ -14,9 +15,6 @@ import { type DraftFieldBinding, DraftTextInput } from './DraftTextInput';
 import { RecipientsField } from './RecipientsField';
 import type { EditorItem } from './useEditorItem';
 import { useFieldErrorTexts } from './useFieldErrorTexts';
-
-/** Above this font scale, each reference needs a row of its own. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.1;
 
 interface DraftFieldsProps {
   item: EditorItem;
@@ -32,7 +30,7 @@ export function DraftFields({
   onBodyFocus,
 }: DraftFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const dispatch = useAppDispatch();
   const accountId = useActiveAccount().id;
   const { draftId, error } = item;
@@ -55,8 +53,7 @@ export function DraftFields({
     placeholder: t('compose.fields.referencePlaceholder'),
     autoCapitalize: 'none',
     autoCorrect: false,
-    containerClassName:
-      fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 'w-full' : 'grow basis-[170px]',
+    containerClassName: isLargeText ? 'w-full' : 'grow basis-[170px]',
   } as const;
 
   return (

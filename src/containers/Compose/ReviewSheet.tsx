@@ -36,7 +36,7 @@ function AddressCard({ draft }: { draft: Draft }): ReactNode {
   const reference = draft.otherReference.trim();
   const details = compact([
     reference && t('compose.review.reference', { reference }),
-    draft.requestAck && t('compose.review.receiptRequested'),
+    draft.requestAck && t('receipts.requestTitle'),
   ]);
   return (
     <Card>

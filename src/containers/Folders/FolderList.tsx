@@ -35,7 +35,7 @@ export function FolderList(): ReactNode {
           actions={
             <IconButton
               icon="cog-outline"
-              label={t('folders.settings')}
+              label={t('settings.title')}
               onPress={() => navigation.navigate('Settings')}
             />
           }
@@ -56,7 +56,7 @@ export function FolderList(): ReactNode {
             <ListRow
               hasChevron
               icon="account-search-outline"
-              title={t('folders.directory')}
+              title={t('directory.title')}
               onPress={() => navigation.navigate('Directory')}
             />
           </Card>

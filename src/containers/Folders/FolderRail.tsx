@@ -91,12 +91,12 @@ export function FolderRail(): ReactNode {
         <View className="grow" />
         <RailItem
           icon="account-search-outline"
-          label={t('folders.directory')}
+          label={t('directory.title')}
           onPress={() => navigation.navigate('Directory')}
         />
         <RailItem
           icon="cog-outline"
-          label={t('folders.settings')}
+          label={t('settings.title')}
           onPress={() => navigation.navigate('Settings')}
         />
         <BottomSpacer />

@@ -48,7 +48,7 @@ export function OpenReceiptsCard(): ReactNode {
         </View>
       )}
       <View className="flex-1">
-        <Text size="base" weight="bold">
+        <Text size="base" weight="bold" android_hyphenationFrequency="normal">
           {title}
         </Text>
         <Text size="xs" color="attention">

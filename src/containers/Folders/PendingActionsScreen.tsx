@@ -117,6 +117,7 @@ export function PendingActionsScreen({
         }
         ListEmptyComponent={
           <EmptyState
+            isInList
             tone="success"
             icon="check"
             title={t('queue.emptyTitle')}

@@ -94,7 +94,6 @@ export const compose: typeof english = {
     title: 'Prüfen und senden',
     from: 'Aus Ihrem Postfach {{name}}',
     reference: 'Fremdes Aktenzeichen: {{reference}}',
-    receiptRequested: 'Empfangsbekenntnis angefordert',
     noFiles: 'Keine Anhänge',
     appealNote:
       'Ihre Antwort geht an {{name}}. Ein Rechtsmittel ist meist beim höheren Gericht einzulegen.',

@@ -26,7 +26,7 @@ export const messages: typeof english = {
   empty: {
     all: {
       title: 'Keine Nachrichten in diesem Ordner',
-      text: 'Ziehen Sie nach unten, um neue Post abzurufen.',
+      text: 'Ziehen Sie nach unten, um neue Nachrichten abzurufen.',
     },
     unread: {
       title: 'Keine ungelesenen Nachrichten',

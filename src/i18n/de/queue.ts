@@ -46,19 +46,19 @@ export const queue: typeof english = {
   discard: 'Verwerfen',
   discardNamed: 'Verwerfen: {{action}}, {{subject}}',
   discardAnswer: {
-    title: 'Antwort verwerfen?',
-    text: 'Siegelpost versucht dann nicht mehr, Ihre Antwort zu „{{subject}}“ zu senden.',
+    title: 'Erklärung verwerfen?',
+    text: 'Siegelpost versucht dann nicht mehr, Ihre Erklärung zu „{{subject}}“ zu senden.',
     mayHaveArrived:
-      'Es gab bereits einen Sendeversuch; die Antwort kann also angekommen sein. Dann bleibt sie endgültig und erscheint nach der nächsten Aktualisierung wieder.',
-    confirm: 'Antwort verwerfen',
-    keep: 'Antwort behalten',
-    tooLateTitle: 'Diese Antwort wartet nicht mehr',
+      'Es gab bereits einen Sendeversuch; die Erklärung kann also angekommen sein. Dann bleibt sie endgültig und erscheint nach der nächsten Aktualisierung wieder.',
+    confirm: 'Erklärung verwerfen',
+    keep: 'Erklärung behalten',
+    tooLateTitle: 'Diese Erklärung wartet nicht mehr',
     tooLateText:
       'Sie hat den Server inzwischen erreicht. Das Ergebnis sehen Sie in der Nachricht.',
   },
   emptyTitle: 'Keine wartenden Aktionen',
   emptyText:
-    'Antworten und Änderungen warten hier, bis sie den Server erreicht haben.',
+    'Empfangsbekenntnisse und Änderungen warten hier, bis sie den Server erreicht haben.',
   notices: {
     summary_one: '1 Aktion wurde nicht ausgeführt',
     summary_other: '{{count, number}} Aktionen wurden nicht ausgeführt',
@@ -77,7 +77,7 @@ export const queue: typeof english = {
     receipt: {
       none: 'Zu dieser Nachricht ist kein Empfangsbekenntnis angefordert.',
       pending:
-        'Das Empfangsbekenntnis ist weiterhin offen. Bitte antworten Sie erneut.',
+        'Das Empfangsbekenntnis ist weiterhin offen. Geben Sie Ihre Erklärung erneut ab.',
       confirmed: 'Der Empfang ist zum {{date}} bestätigt.',
       rejected: 'Das Empfangsbekenntnis ist abgelehnt.',
     },
@@ -85,7 +85,6 @@ export const queue: typeof english = {
     corruptText:
       'Sie ließ sich nicht von diesem Gerät lesen. Prüfen Sie Ihre offenen Empfangsbekenntnisse und Ihre letzten Änderungen.',
     openMessage: 'Öffnen',
-    dismiss: 'Ausblenden',
     dismissAll: 'Alle ausblenden',
   },
 };

@@ -3,11 +3,11 @@ import type { receipts as english } from '../en/receipts';
 export const receipts: typeof english = {
   listTitle: 'Offene eEB',
   railLabel: 'Offene eEB',
-  toAnswer_one: '1 offenes Empfangsbekenntnis',
-  toAnswer_other: '{{count}} offene Empfangsbekenntnisse',
-  oldestArrivedToday: 'Ältestes heute eingegangen',
-  oldestArrived_one: 'Ältestes gestern eingegangen',
-  oldestArrived_other: 'Ältestes vor {{count}} Tagen eingegangen',
+  toAnswer_one: '1 offenes Empfangs\u00ADbekenntnis',
+  toAnswer_other: '{{count}} offene Empfangs\u00ADbekenntnisse',
+  oldestArrivedToday: 'Ältester Eingang: heute',
+  oldestArrived_one: 'Ältester Eingang: gestern',
+  oldestArrived_other: 'Ältester Eingang: vor {{count}} Tagen',
   status: {
     requested: 'eEB angefordert',
     awaited: 'eEB ausstehend',
@@ -18,32 +18,33 @@ export const receipts: typeof english = {
     rejectedSending: 'Abgelehnt · wird gesendet',
     rejectedNotSent: 'Abgelehnt · nicht gesendet',
   },
+  requestTitle: 'Empfangsbekenntnis angefordert',
   requestText:
     'Das Datum in Ihrem Empfangsbekenntnis gilt als Tag der Zustellung.',
   receivedOn: 'Zustellungsdatum: {{date}}',
   rejectedFor: 'Begründung: {{reason}}',
   delivery: {
-    delivered: 'Ihre Antwort wurde an {{sender}} übermittelt.',
-    sending: 'Ihre Antwort wird an {{sender}} übermittelt.',
-    notSent: 'Ihre Antwort wurde noch nicht an {{sender}} übermittelt.',
+    delivered: 'Ihre Erklärung wurde an {{sender}} übermittelt.',
+    sending: 'Ihre Erklärung wird an {{sender}} übermittelt.',
+    notSent: 'Ihre Erklärung wurde noch nicht an {{sender}} übermittelt.',
     unknown:
-      'Es steht nicht fest, ob Ihre Antwort an {{sender}} übermittelt wurde.',
+      'Es steht nicht fest, ob Ihre Erklärung an {{sender}} übermittelt wurde.',
   },
   leavesWhen: {
     offline:
-      'Die Antwort wird erst gesendet, wenn Siegelpost wieder geöffnet und verbunden ist.',
+      'Die Erklärung wird erst gesendet, wenn Siegelpost wieder geöffnet und verbunden ist.',
     server:
-      'Die Antwort wird erst gesendet, wenn Siegelpost geöffnet und der Server wieder erreichbar ist.',
+      'Die Erklärung wird erst gesendet, wenn Siegelpost geöffnet und der Server wieder erreichbar ist.',
     authentication:
-      'Die Antwort wird erst gesendet, wenn sich Siegelpost wieder an diesem Postfach anmelden kann. Prüfen Sie das Zertifikat in den Einstellungen.',
+      'Die Erklärung wird erst gesendet, wenn sich Siegelpost wieder an diesem Postfach anmelden kann. Prüfen Sie das Zertifikat in den Einstellungen.',
     disk_full:
-      'Die Antwort wird erst gesendet, wenn auf diesem Gerät wieder Speicher frei ist.',
+      'Die Erklärung wird erst gesendet, wenn auf diesem Gerät wieder Speicher frei ist.',
     storage:
-      'Die Antwort wird erst gesendet, wenn Siegelpost wieder auf diesem Gerät speichern kann.',
+      'Die Erklärung wird erst gesendet, wenn Siegelpost wieder auf diesem Gerät speichern kann.',
   },
   parties: 'Von {{mailbox}} an {{sender}}',
   arrived: 'Eingang {{time}}',
-  final: 'Diese Antwort ist endgültig.',
+  final: 'Diese Erklärung ist endgültig.',
   confirm: {
     title: 'Empfang bestätigen',
     submit: 'Zum {{date}} bestätigen',
@@ -63,7 +64,7 @@ export const receipts: typeof english = {
   },
   reject: {
     open: 'Ablehnen',
-    title: 'Empfangsbekenntnis ablehnen',
+    title: 'Empfangs\u00ADbekenntnis ablehnen',
     submit: 'Endgültig ablehnen',
     groundsLabel: 'Amtliche Ablehnungsgründe',
     grounds: {
@@ -78,7 +79,7 @@ export const receipts: typeof english = {
   },
   errors: {
     not_pending:
-      'Dieses Empfangsbekenntnis ist nicht mehr offen, daher wurde Ihre Antwort nicht gespeichert. Den aktuellen Stand sehen Sie in der Nachricht.',
+      'Dieses Empfangsbekenntnis ist nicht mehr offen, daher wurde Ihre Erklärung nicht gespeichert. Den aktuellen Stand sehen Sie in der Nachricht.',
     invalid_day:
       'Wählen Sie ein Datum zwischen dem Tag des Eingangs und heute.',
     invalid_reason: 'Geben Sie eine Begründung mit 1 bis 500 Zeichen ein.',

@@ -86,7 +86,6 @@ export const compose = {
     title: 'Check and send',
     from: 'From your mailbox {{name}}',
     reference: 'Their reference: {{reference}}',
-    receiptRequested: 'Receipt requested',
     noFiles: 'No attachments',
     appealNote:
       'You are replying to {{name}}. An appeal usually goes to the higher court.',

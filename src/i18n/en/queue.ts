@@ -11,7 +11,7 @@ export const queue = {
   failures: {
     offline: {
       title: 'Offline',
-      text: 'Mail loads and waiting actions leave when Siegelpost is next open and connected.',
+      text: 'New mail is fetched and waiting actions are sent when Siegelpost is next open and connected.',
     },
     server: {
       title: 'Server problem',
@@ -55,7 +55,7 @@ export const queue = {
       'It has reached the server in the meantime. The message shows the result.',
   },
   emptyTitle: 'Nothing is waiting',
-  emptyText: 'Answers and changes wait here until the server has them.',
+  emptyText: 'Receipt answers and changes wait here until the server has them.',
   notices: {
     summary_one: '1 action was not carried out',
     summary_other: '{{count, number}} actions were not carried out',
@@ -81,7 +81,6 @@ export const queue = {
     corruptText:
       'It could not be read from this device. Check your open receipts and your latest changes.',
     openMessage: 'Open message',
-    dismiss: 'Dismiss',
     dismissAll: 'Dismiss all',
   },
 };

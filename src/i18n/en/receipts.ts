@@ -16,6 +16,7 @@ export const receipts = {
     rejectedSending: 'Rejected · sending',
     rejectedNotSent: 'Rejected · not sent',
   },
+  requestTitle: 'Receipt requested',
   requestText: 'The date that you confirm counts as the date of service.',
   receivedOn: 'Date of receipt: {{date}}',
   rejectedFor: 'Reason: {{reason}}',

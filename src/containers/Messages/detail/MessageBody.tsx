@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { AttachmentList } from '../../../components/attachments/AttachmentList';
 import { BottomSpacer } from '../../../components/BottomSpacer';
 import { Card } from '../../../components/Card';
+import { LabeledValue } from '../../../components/LabeledValue';
 import { NoticeCard } from '../../../components/mail/NoticeCard';
 import { DeliveryPanel } from '../../../components/outbox/DeliveryPanel';
 import { isOutgoing } from '../../../core/mail/correspondents';
@@ -21,7 +22,6 @@ import { messageScrolled } from '../../../reducers/selection';
 import { Text } from '../../../styles/Text';
 import { ReceiptPanel } from '../receipt/ReceiptPanel';
 import { useInitialSelector } from '../useInitialSelector';
-import { HeaderField } from './HeaderField';
 import { MessageText } from './MessageText';
 import { SenderSection } from './SenderSection';
 import { useMessageContent } from './useMessageContent';
@@ -31,19 +31,19 @@ const LONG_SUBJECT_LENGTH = 80;
 const SCROLL_SAVE_DELAY_MS = 100;
 
 // Past these sizes the receipt panel goes to the top, where it cannot be missed.
-const MAX_SHORT_BODY_LENGTH = 400;
-const MAX_SHORT_ATTACHMENT_COUNT = 4;
+const MAX_SHORT_BODY_LENGTH = 200;
+const MAX_SHORT_ATTACHMENT_COUNT = 3;
 
 function References({ message }: { message: MailMessage }): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="flex-row flex-wrap gap-3 px-4 py-3">
-      <HeaderField
+      <LabeledValue
         label={t('common.otherReference')}
         value={message.otherReference}
         className="min-w-[45%] shrink grow"
       />
-      <HeaderField
+      <LabeledValue
         label={t('common.ownReference')}
         value={message.ownReference}
         className="min-w-[45%] shrink grow"

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { splitBody } from '../../../core/mail/bodyBlocks';
 import { useErrorText } from '../../../hooks/useErrorText';
@@ -36,11 +35,6 @@ export function MessageText({ state, onRetry }: MessageTextProps): ReactNode {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
   const { isRefreshing, startRefresh } = useMailboxRefresh();
-  const retryProps = {
-    variant: 'secondary',
-    size: 'small',
-    label: t('common.retry'),
-  } as const;
 
   switch (state.status) {
     case 'loaded':
@@ -64,13 +58,9 @@ export function MessageText({ state, onRetry }: MessageTextProps): ReactNode {
           icon="cloud-off-outline"
           title={t('common.notAvailableOffline')}
           text={t('messages.detail.offlineText')}
-        >
-          <Button
-            {...retryProps}
-            isBusy={isRefreshing}
-            onPress={startRefresh}
-          />
-        </EmptyState>
+          isRetrying={isRefreshing}
+          onRetry={startRefresh}
+        />
       );
     case 'failed':
       return (
@@ -79,9 +69,8 @@ export function MessageText({ state, onRetry }: MessageTextProps): ReactNode {
           icon="alert-circle-outline"
           title={t('messages.detail.loadFailed')}
           text={getErrorText(state.error)}
-        >
-          <Button {...retryProps} onPress={onRetry} />
-        </EmptyState>
+          onRetry={onRetry}
+        />
       );
   }
 }

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Avatar } from '../../../components/Avatar';
+import { LabeledValue } from '../../../components/LabeledValue';
 import { useFormats } from '../../../hooks/useFormats';
 import type { MailMessage } from '../../../models/mail';
 import { Icon } from '../../../styles/Icon';
 import { Text } from '../../../styles/Text';
-import { HeaderField } from './HeaderField';
 
 interface SenderSectionProps {
   message: MailMessage;
@@ -46,24 +46,28 @@ export function SenderSection({
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="muted" />
       </Pressable>
       {isExpanded && (
-        <View className="gap-3 px-4 pb-3">
-          <HeaderField
+        <View className="px-4">
+          <LabeledValue
             label={t('messages.detail.sender')}
             value={compact([t(`common.kinds.${senderKind}`), senderCity]).join(
               ' · ',
             )}
+            className="pb-3"
           />
-          <HeaderField
+          <LabeledValue
             label={t('messages.detail.senderSafeId')}
             value={message.senderSafeId}
+            className="pb-3"
           />
-          <HeaderField
+          <LabeledValue
             label={t('messages.detail.recipients')}
             value={recipients.map(({ displayName }) => displayName).join('\n')}
+            className="pb-3"
           />
-          <HeaderField
+          <LabeledValue
             label={t('messages.detail.arrivalTime')}
             value={formatExactTime(receivedAt)}
+            className="pb-3"
           />
         </View>
       )}

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
+import { SelectionMark } from '../../../components/SelectionMark';
 import { CancelButton } from '../../../components/sheets/CancelButton';
 import { SheetLayout } from '../../../components/sheets/SheetLayout';
 import { useFormats } from '../../../hooks/useFormats';
-import { Icon } from '../../../styles/Icon';
 
 const PAGE_SIZE = 31;
 
@@ -43,7 +43,7 @@ export function ReceiptDayPicker({
             aria-checked={day === selectedDay}
             title={formatFullDate(day)}
             subtitle={describeDay(index) || undefined}
-            trailing={day === selectedDay && <Icon name="check-bold" />}
+            trailing={<SelectionMark isSelected={day === selectedDay} />}
             onPress={() => onClose(day)}
           />
         ))}

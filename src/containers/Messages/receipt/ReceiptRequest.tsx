@@ -42,7 +42,7 @@ export function ReceiptRequest(props: ReceiptRequestProps): ReactNode {
         <View className="flex-row items-center gap-2">
           <Icon name="file-sign" size={22} />
           <Text role="heading" size="base" weight="bold" className="shrink">
-            {t('receipts.status.requested')}
+            {t('receipts.requestTitle')}
           </Text>
         </View>
         <Text color="attention">{t('receipts.requestText')}</Text>

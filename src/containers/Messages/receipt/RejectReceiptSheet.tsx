@@ -8,12 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
+import { SelectionMark } from '../../../components/SelectionMark';
 import { TextField } from '../../../components/TextField';
 import { applyRejectGround } from '../../../core/mail/rejectReason';
 import { useActiveAccount } from '../../../hooks/useActiveAccount';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { rejectReceipt } from '../../../reducers/mail';
-import { Icon } from '../../../styles/Icon';
 import { Text } from '../../../styles/Text';
 import { AnswerSheet, type ReceiptSheetProps } from './AnswerSheet';
 
@@ -37,11 +37,7 @@ function GroundOption({
       onPress={onPress}
       className="min-h-11 flex-row items-center gap-3 px-4 py-2.5 active:bg-inset"
     >
-      <Icon
-        name={isChecked ? 'radiobox-marked' : 'radiobox-blank'}
-        size={20}
-        color={isChecked ? 'attention' : 'muted'}
-      />
+      <SelectionMark isSelected={isChecked} />
       <Text className="flex-1">{ground}</Text>
     </Pressable>
   );
