@@ -1,5 +1,4 @@
-import { test } from './support/mailScreens';
-import { expect } from './support/test';
+import { expect, test } from './support/test';
 
 test('swipes mark, move and trash a row, and Undo brings it back', async ({
   app,

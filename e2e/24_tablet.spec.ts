@@ -1,5 +1,4 @@
-import { test } from './support/mailScreens';
-import { expect } from './support/test';
+import { expect, test } from './support/test';
 
 const LANDSCAPE = { width: 1194, height: 834 };
 const PORTRAIT = { width: 820, height: 1180 };

@@ -3,8 +3,7 @@ import {
   createPhotoFile,
   createTextFile,
 } from './support/files';
-import { test } from './support/mailScreens';
-import { expect } from './support/test';
+import { expect, test } from './support/test';
 
 test('Acceptance check 9: a message and its attachment open offline', async ({
   page,

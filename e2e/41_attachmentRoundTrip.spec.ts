@@ -1,7 +1,6 @@
 import type { DeviceDriver } from './support/device';
 import { createPdfFile, createTextFile } from './support/files';
-import { test } from './support/mailScreens';
-import { expect } from './support/test';
+import { expect, test } from './support/test';
 
 /** The paths of all files on the device that hold an unencrypted PDF. */
 async function findPlainCopies(device: DeviceDriver): Promise<string[]> {

@@ -8,8 +8,8 @@ import { expect, test } from './support/test';
 const BYTES_PER_PIXEL = 4;
 /** Every background of the light theme is above this in all three channels. */
 const MIN_LIGHT_CHANNEL = 200;
-/** White text stays under this share; one light card or header exceeds it. */
-const MAX_LIGHT_PIXEL_SHARE = 0.05;
+/** White text stays under this share; a light header exceeds it. */
+const MAX_LIGHT_PIXEL_SHARE = 0.04;
 
 /** Leaves out PDF pages, the camera picture, and toasts, which are inverted. */
 async function getLightPixelShare(page: Page, app: AppDriver): Promise<number> {

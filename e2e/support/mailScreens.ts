@@ -3,7 +3,6 @@ import type { Locator, Page } from '@playwright/test';
 import { waitForAnimations } from './animations';
 import type { AppDriver } from './app';
 import { ScreenLocators } from './screenLocators';
-import { test as baseTest } from './test';
 
 const SWIPE_DISTANCE = 170;
 
@@ -65,7 +64,3 @@ export class MailScreens extends ScreenLocators {
     });
   }
 }
-
-export const test = baseTest.extend<{ mail: MailScreens }>({
-  mail: ({ page, app }, provide) => provide(new MailScreens(page, app)),
-});

@@ -8,6 +8,7 @@ import { createTemporaryDatabase } from '../../dev/database/databases';
 import { AppDriver } from './app';
 import { ComposePage } from './composePage';
 import { DeviceDriver } from './device';
+import { MailScreens } from './mailScreens';
 import { startPreviewServer } from './previewServer';
 import { getTestRun } from './testRun';
 
@@ -16,6 +17,7 @@ interface Fixtures extends Record<LoginRole, DevMailbox> {
   backend: DevBackend;
   compose: ComposePage;
   device: DeviceDriver;
+  mail: MailScreens;
 }
 
 interface WorkerFixtures {
@@ -82,6 +84,8 @@ export const test = baseTest.extend<Fixtures, WorkerFixtures>({
     provide(new AppDriver(page, device, lawyer, locale ?? 'en')),
 
   compose: ({ page }, provide) => provide(new ComposePage(page)),
+
+  mail: ({ page, app }, provide) => provide(new MailScreens(page, app)),
 
   lawyer: ({ backend }, provide) =>
     provideSignedIn(backend.mailboxes.lawyer, provide),

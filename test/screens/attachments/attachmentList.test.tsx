@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 import { MINUTE_MS, SECOND_MS } from '../../../src/constants/time';
 import { spendTimeInBackground } from '../../support/lockSteps';
 import { flushUpdates } from '../../support/renderApp';
-import { pressButton } from '../../support/screenSteps';
+import { getButton, pressButton } from '../../support/screenSteps';
 import { createFakes, type Fakes } from '../../support/testContext';
 import { openMessageWithFiles } from './messageScreen';
 
@@ -18,7 +18,7 @@ function getSharedNames({ device }: Fakes) {
 }
 
 function getJudgmentRow() {
-  return screen.getByRole('button', { name: /^Urteil.pdf,/ });
+  return getButton(/^Urteil.pdf,/);
 }
 
 async function chooseFileAction(name: string | RegExp) {

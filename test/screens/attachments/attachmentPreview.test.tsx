@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../../../src/constants/time';
 import type { FileFixture } from '../../fakes/fileFixture';
 import { spendTimeInBackground } from '../../support/lockSteps';
 import { enterPin, flushUpdates } from '../../support/renderApp';
-import { pressButton } from '../../support/screenSteps';
+import { enterText, getHeading, pressButton } from '../../support/screenSteps';
 import type { Fakes } from '../../support/testContext';
 import { APP_PIN } from '../../support/testStore';
 import { openMessageWithFiles } from './messageScreen';
@@ -29,7 +29,7 @@ function getPdfProps() {
 }
 
 async function submitText(label: string, text: string, buttonName: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
+  await enterText(label, text);
   await pressButton(buttonName);
 }
 
@@ -155,9 +155,7 @@ test('a file that is not available offline opens when the connection returns', a
   ({ device } = await openMessageWithFiles([JUDGMENT]));
   await flushUpdates(() => device.network.setConnected(false));
   await pressButton(/^Urteil.pdf,/);
-  expect(
-    screen.getByRole('heading', { name: 'Not available offline' }),
-  ).toBeOnTheScreen();
+  expect(getHeading('Not available offline')).toBeOnTheScreen();
 
   await flushUpdates(() => device.network.setConnected(true));
 

@@ -1,8 +1,7 @@
 import type { AckState } from '@siegelpost/contract';
 
 import type { FileFixture } from '../../fakes/fileFixture';
-import { renderUnlockedApp } from '../../support/renderApp';
-import { pressButton } from '../../support/screenSteps';
+import { renderMessage } from '../../support/screenSteps';
 import { createFakes, type Fakes } from '../../support/testContext';
 
 /** Starts the app and opens a message that has `files`, none of them cached. */
@@ -12,8 +11,6 @@ export async function openMessageWithFiles(
   ackState: AckState = 'none',
 ): Promise<Fakes> {
   fakes.server.lawyer.addMessage({ subject: 'Zustellung', ackState, files });
-  await renderUnlockedApp(fakes);
-  await pressButton(/^Inbox/);
-  await pressButton(/Zustellung/);
+  await renderMessage(fakes, /Zustellung/);
   return fakes;
 }

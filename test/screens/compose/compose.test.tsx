@@ -8,11 +8,15 @@ import {
   flushUpdates,
   renderUnlockedApp,
 } from '../../support/renderApp';
-import { pressButton } from '../../support/screenSteps';
+import {
+  enterText,
+  getButton,
+  pressButton,
+  queryButton,
+} from '../../support/screenSteps';
 import { createFakes, type Fakes } from '../../support/testContext';
 import { APP_PIN } from '../../support/testStore';
 import { setWindowWidth } from '../../support/windowSize';
-import { enterText, getButton, queryButton } from '../mail/mailSteps';
 import { addFiles, getSheet } from './composeSteps';
 
 let fakes: Fakes;

@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { SEND_ROUTE, SETTLE_ROUTE } from '../../core/outbox/outboxFixture';
 import { flushUpdates, renderUnlockedApp } from '../../support/renderApp';
-import { pressButton } from '../../support/screenSteps';
-import { createFakes, type Fakes } from '../../support/testContext';
 import {
   getButton,
+  pressButton,
   pressOption,
   queryButton,
   renderMessage,
-} from '../mail/mailSteps';
+} from '../../support/screenSteps';
+import { createFakes, type Fakes } from '../../support/testContext';
 import { renderDraft, sendMessage } from './composeSteps';
 
 let fakes: Fakes;

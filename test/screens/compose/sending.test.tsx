@@ -2,15 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { SEND_ROUTE, SETTLE_ROUTE } from '../../core/outbox/outboxFixture';
 import { flushUpdates } from '../../support/renderApp';
-import { pressButton } from '../../support/screenSteps';
-import { createFakes, type Fakes } from '../../support/testContext';
 import {
   getButton,
   getHeading,
+  pressButton,
   queryButton,
   renderMessage,
   setConnected,
-} from '../mail/mailSteps';
+} from '../../support/screenSteps';
+import { createFakes, type Fakes } from '../../support/testContext';
 import {
   addFiles,
   getSheet,

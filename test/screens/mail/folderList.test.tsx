@@ -1,9 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { flushUpdates, renderUnlockedApp } from '../../support/renderApp';
-import { pressButton } from '../../support/screenSteps';
+import {
+  enterText,
+  getButton,
+  pressButton,
+  queryButton,
+  setConnected,
+} from '../../support/screenSteps';
 import { createFakes } from '../../support/testContext';
-import { enterText, getButton, queryButton, setConnected } from './mailSteps';
 
 test('A2: counts unopened receipt requests of all folders, Trash too', async () => {
   const fakes = createFakes();

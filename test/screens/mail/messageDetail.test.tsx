@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { flushUpdates } from '../../support/renderApp';
-import { pressButton } from '../../support/screenSteps';
-import { createFakes } from '../../support/testContext';
 import {
   getButton,
   getHeading,
+  pressButton,
   renderInbox,
   renderMessage,
   setConnected,
-} from './mailSteps';
+} from '../../support/screenSteps';
+import { createFakes } from '../../support/testContext';
 
 /** Read and older than 30 days, so its text is not fetched ahead. */
 const UNCACHED_MESSAGE = {

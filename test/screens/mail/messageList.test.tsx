@@ -2,15 +2,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as messageRow from '../../../src/containers/Messages/list/MessageRow';
 import { flushUpdates, renderUnlockedApp } from '../../support/renderApp';
-import { pressButton } from '../../support/screenSteps';
-import { createFakes } from '../../support/testContext';
 import {
   getButton,
   getHeading,
+  pressButton,
   queryButton,
   renderInbox,
   setConnected,
-} from './mailSteps';
+} from '../../support/screenSteps';
+import { createFakes } from '../../support/testContext';
 
 function runRowAction(subject: RegExp, actionName: string) {
   return flushUpdates(() =>

@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { flushUpdates } from '../../support/renderApp';
-import { pressButton } from '../../support/screenSteps';
-import { createFakes } from '../../support/testContext';
 import {
   enterText,
   getButton,
   getHeading,
+  pressButton,
   pressOption,
   renderMessage,
   setConnected,
-} from './mailSteps';
+} from '../../support/screenSteps';
+import { createFakes } from '../../support/testContext';
 
 const CONFIRM_ROUTE = 'POST /messages/:id/ack/confirm';
 const REASON_LABEL = 'Reason (required)';

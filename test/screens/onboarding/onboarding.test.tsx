@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { enterPin, flushUpdates, renderApp } from '../../support/renderApp';
-import { pressButton } from '../../support/screenSteps';
+import { enterText, getButton, pressButton } from '../../support/screenSteps';
 import {
   CERTIFICATE_PIN,
   createTransferCode,
@@ -23,7 +23,7 @@ async function openScanner() {
 }
 
 async function submitCertificatePin(pin: string) {
-  fireEvent.changeText(screen.getByLabelText('Certificate PIN'), pin);
+  await enterText('Certificate PIN', pin);
   await pressButton('Continue');
 }
 
@@ -163,7 +163,7 @@ describe('App PIN setup', () => {
     await enterPin(APP_PIN);
     await enterPin(APP_PIN);
 
-    expect(screen.getByRole('button', { name: /^Inbox/ })).toBeOnTheScreen();
+    expect(getButton(/^Inbox/)).toBeOnTheScreen();
   });
 
   test.each([
@@ -179,7 +179,7 @@ describe('App PIN setup', () => {
 
       await pressButton(buttonName);
 
-      expect(screen.getByRole('button', { name: /^Inbox/ })).toBeOnTheScreen();
+      expect(getButton(/^Inbox/)).toBeOnTheScreen();
       expect(device.biometrics.hasValidKey).toBe(isKeyExpected);
     },
   );
@@ -206,8 +206,6 @@ describe('a failed start', () => {
     await pressButton('Set up again');
     await pressButton('Reset and remove everything');
 
-    expect(
-      screen.getByRole('button', { name: 'Add mailbox' }),
-    ).toBeOnTheScreen();
+    expect(getButton('Add mailbox')).toBeOnTheScreen();
   });
 });

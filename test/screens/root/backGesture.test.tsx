@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { flushUpdates, renderUnlockedApp } from '../../support/renderApp';
-import { pressButton } from '../../support/screenSteps';
+import { getHeading, pressButton } from '../../support/screenSteps';
 import { createFakes } from '../../support/testContext';
 
 /** The host views of react-native-screens; the last one is on top. */
@@ -38,5 +38,5 @@ test('a message that was swiped away opens again', async () => {
   await swipeBack();
   await pressButton(/Endurteil/);
 
-  expect(screen.getByRole('heading', { name: 'Endurteil' })).toBeVisible();
+  expect(getHeading('Endurteil')).toBeVisible();
 });

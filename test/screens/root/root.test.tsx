@@ -6,7 +6,12 @@ import { App } from '../../../App';
 import { showToast } from '../../../src/components/Toast';
 import { MINUTE_MS, SECOND_MS } from '../../../src/constants/time';
 import { flushUpdates, renderUnlockedApp } from '../../support/renderApp';
-import { pressButton } from '../../support/screenSteps';
+import {
+  getButton,
+  getHeading,
+  pressButton,
+  queryButton,
+} from '../../support/screenSteps';
 import { createFakes } from '../../support/testContext';
 
 afterEach(() => jest.restoreAllMocks());
@@ -59,7 +64,7 @@ describe('a crashed screen', () => {
   test('leads back to the folder list', async () => {
     await crashPreview();
     await pressButton('Back to start');
-    expect(screen.getByRole('button', { name: /^Inbox/ })).toBeVisible();
+    expect(getButton(/^Inbox/)).toBeVisible();
   });
 });
 
@@ -94,6 +99,6 @@ test("Android's back button closes a sheet and keeps the screen", async () => {
     [...backListeners].reverse().some(listener => listener()),
   );
 
-  expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
-  expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  expect(queryButton('Cancel')).toBeNull();
+  expect(getHeading('Settings')).toBeVisible();
 });

@@ -7,7 +7,7 @@ import {
   replaceLawyerCertificate,
 } from '../../support/accountSteps';
 import { enterPin, renderApp } from '../../support/renderApp';
-import { pressButton } from '../../support/screenSteps';
+import { getButton, pressButton } from '../../support/screenSteps';
 import { registerCertificate } from '../../support/testCertificates';
 import { createFakes, type Fakes } from '../../support/testContext';
 import {
@@ -42,9 +42,7 @@ describe('the switcher', () => {
     await restartRenderedApp();
 
     expect(
-      screen.getByRole('button', {
-        name: 'Switch mailbox. Active: Dr. Anna Berger',
-      }),
+      getButton('Switch mailbox. Active: Dr. Anna Berger'),
     ).toBeOnTheScreen();
   });
 
@@ -75,9 +73,7 @@ describe('the switcher', () => {
     await pressButton(ATTENTION_PATTERN);
 
     expect(
-      screen.getByRole('button', {
-        name: 'Berger & Kollegen, Nothing unread, 1 not sent',
-      }),
+      getButton('Berger & Kollegen, Nothing unread, 1 not sent'),
     ).toBeOnTheScreen();
   });
 });

@@ -10,7 +10,7 @@ import {
   WRONG_PIN,
 } from '../../support/lockSteps';
 import { enterPin, flushUpdates, renderApp } from '../../support/renderApp';
-import { pressButton } from '../../support/screenSteps';
+import { getButton, pressButton } from '../../support/screenSteps';
 import { createFakes, type Fakes } from '../../support/testContext';
 import {
   APP_PIN,
@@ -65,7 +65,7 @@ test('the fifth wrong PIN starts a countdown from 60 s', async () => {
 
   await flushUpdates(() => device.clock.advance(59 * SECOND_MS));
   expect(screen.getByText('Try again in 1 s')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: '1' })).toBeDisabled();
+  expect(getButton('1')).toBeDisabled();
 });
 
 test('nine wrong PINs do not offer the reset', async () => {
@@ -117,13 +117,13 @@ describe('after a biometric prompt failed', () => {
   test('the PIN unlocks', async () => {
     await enterPin(APP_PIN);
 
-    expect(screen.getByRole('button', { name: /^Inbox/ })).toBeOnTheScreen();
+    expect(getButton(/^Inbox/)).toBeOnTheScreen();
   });
 
   test('the keypad’s biometrics key prompts again', async () => {
     await pressButton('Unlock with biometrics');
 
-    expect(screen.getByRole('button', { name: /^Inbox/ })).toBeOnTheScreen();
+    expect(getButton(/^Inbox/)).toBeOnTheScreen();
   });
 
   test('another 6 minutes in the background prompt again', async () => {
