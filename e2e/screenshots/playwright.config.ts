@@ -9,6 +9,6 @@ export default defineConfig({
   testDir: '.',
   testMatch: 'writeScreenshots.ts',
   outputDir: path.join(__dirname, '../../test-results/screenshots'),
-  use: { ...flowsConfig.use, deviceScaleFactor: 1.5 },
+  use: { ...flowsConfig.use, deviceScaleFactor: 2 },
   projects: [{ name: 'screenshots' }],
 });
