@@ -19,7 +19,6 @@ export const messages: typeof english = {
   },
   selection: {
     start: 'Nachrichten auswählen',
-    count: '{{count, number}} ausgewählt',
     all: 'Alle wählen',
     none: 'Keine wählen',
   },
@@ -48,8 +47,6 @@ export const messages: typeof english = {
   row: {
     unread: 'Ungelesen',
     to: 'An {{names}}',
-    attachments_one: '1 Anhang',
-    attachments_other: '{{count, number}} Anhänge',
   },
   actions: {
     reply: 'Antworten',

@@ -17,7 +17,6 @@ export const messages = {
   },
   selection: {
     start: 'Select messages',
-    count: '{{count, number}} selected',
     all: 'Select all',
     none: 'Select none',
   },
@@ -46,8 +45,6 @@ export const messages = {
   row: {
     unread: 'Unread',
     to: 'To {{names}}',
-    attachments_one: '1 attachment',
-    attachments_other: '{{count, number}} attachments',
   },
   actions: {
     reply: 'Reply',

@@ -36,6 +36,7 @@ function ListStatus({ kind, isEmpty, isComplete }: ListFooterProps): ReactNode {
     return (
       isEmpty && (
         <EmptyState
+          isInList
           icon={EMPTY_ICONS[kind]}
           title={t(`messages.empty.${kind}.title`)}
           text={t(`messages.empty.${kind}.text`)}

@@ -6,19 +6,20 @@ import { Keyboard, Pressable, View } from 'react-native';
 
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
+import { RowDetail } from '../../../components/RowDetail';
 import {
   isOutgoing,
   listCorrespondents,
 } from '../../../core/mail/correspondents';
 import type { ReceiptStatus } from '../../../core/mail/receiptStatus';
 import { useFormats } from '../../../hooks/useFormats';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useAppDispatch } from '../../../hooks/useStore';
 import type { MailMessage } from '../../../models/mail';
 import {
   messageCheckToggled,
   messageOpened,
 } from '../../../reducers/selection';
-import { Icon, type IconName } from '../../../styles/Icon';
 import { Text } from '../../../styles/Text';
 import type { MessageAction } from '../actions/ActionButton';
 import { RECEIPT_STYLES } from '../receipt/receiptStyles';
@@ -48,17 +49,6 @@ function Checkbox({ isChecked }: { isChecked: boolean }): ReactNode {
   );
 }
 
-function Detail({ icon, text }: { icon?: IconName; text: string }): ReactNode {
-  return (
-    <View className="max-w-full flex-row items-center gap-0.5">
-      {icon && <Icon name={icon} size={14} color="muted" />}
-      <Text size="xs" color="muted" numberOfLines={1} className="shrink">
-        {text}
-      </Text>
-    </View>
-  );
-}
-
 export function MessageRow({
   message,
   receiptStatus,
@@ -72,6 +62,7 @@ export function MessageRow({
   const { formatDateTime, formatNumber, formatTime } = useFormats();
   const dispatch = useAppDispatch();
   const { id, subject, read, sentAt, attachmentCount } = message;
+  const lineCount = useIsLargeText() ? 2 : 1;
   const isSelecting = isChecked !== undefined;
   const parties = listCorrespondents(message);
   const names = parties.map(party => party.displayName).join(', ');
@@ -87,8 +78,7 @@ export function MessageRow({
     subject,
     reference,
     formatDateTime(sentAt),
-    attachmentCount > 0 &&
-      t('messages.row.attachments', { count: attachmentCount }),
+    attachmentCount > 0 && t('attachments.count', { count: attachmentCount }),
     receiptBadge?.label,
     folderName && t('folders.inParent', { name: folderName }),
     isOpen && t('folders.selected'),
@@ -134,9 +124,10 @@ export function MessageRow({
           <Text
             size="base"
             weight={read ? 'medium' : 'extrabold'}
-            numberOfLines={1}
-            // The end tells "Landgericht München I" from "II".
-            ellipsizeMode="middle"
+            numberOfLines={lineCount}
+            // The end tells "Landgericht München I" from "II". Android
+            // supports `middle` only on a single line.
+            ellipsizeMode={lineCount === 1 ? 'middle' : 'tail'}
             className="flex-1"
           >
             {title}
@@ -145,16 +136,16 @@ export function MessageRow({
             {formatTime(sentAt)}
           </Text>
         </View>
-        <Text weight={read ? 'medium' : 'bold'} numberOfLines={1}>
+        <Text weight={read ? 'medium' : 'bold'} numberOfLines={lineCount}>
           {subject}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          {reference ? <Detail text={reference} /> : null}
+          {reference ? <RowDetail text={reference} /> : null}
           {attachmentCount > 0 && (
-            <Detail icon="paperclip" text={formatNumber(attachmentCount)} />
+            <RowDetail icon="paperclip" text={formatNumber(attachmentCount)} />
           )}
           {folderName ? (
-            <Detail icon="folder-outline" text={folderName} />
+            <RowDetail icon="folder-outline" text={folderName} />
           ) : null}
           {receiptBadge && <Badge {...receiptBadge} className="ml-auto" />}
         </View>

@@ -38,7 +38,7 @@ export function MultiSelectHeader({
 
   return (
     <Header
-      title={t('messages.selection.count', { count: checkedCount })}
+      title={t('common.selectedCount', { count: checkedCount })}
       subtitle={account.displayName}
       onClose={handleClose}
       actions={
