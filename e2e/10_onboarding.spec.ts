@@ -30,7 +30,7 @@ test('Acceptance check 1: a valid code and certificate PIN lead to the PIN setup
   await expect(
     page.getByRole('button', { name: `Active: ${lawyer.name}` }),
   ).toBeVisible();
-  await expect(app.getButton('Inbox, 1 unread')).toBeVisible();
+  await expect(app.getButton(/^Inbox, 1 unread/)).toBeVisible();
 });
 
 test('Acceptance check 2: a denied camera shows an explanation with a link to the settings', async ({
