@@ -56,7 +56,7 @@ const GERMAN: ReportTexts = {
   receipt: 'Empfangsbekenntnis',
   receiptNotRequested: 'Nicht angefordert',
   receiptPending: 'Angefordert, noch nicht beantwortet',
-  receiptConfirmed: 'Abgegeben, Empfangsdatum:',
+  receiptConfirmed: 'Abgegeben, Zustellungsdatum:',
   receiptRejected: 'Abgelehnt:',
   files: 'Dateien',
   file: 'Datei',
