@@ -1,3 +1,8 @@
+const { availableParallelism } = require('node:os');
+
+/** Keeps the backend tests below PostgreSQL's default `max_connections`. */
+const MAX_WORKER_COUNT = 6;
+
 /** Jest runs CommonJS, so it must compile uuid and pdfkit's dependencies. */
 const ES_MODULE_PACKAGES = [
   '@noble',
@@ -50,6 +55,8 @@ const nodeConfig = {
 };
 
 module.exports = {
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   testTimeout: 60_000,
   projects: [
     {
