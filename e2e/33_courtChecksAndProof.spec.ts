@@ -52,7 +52,7 @@ test('the sent message shows the time and the answer of each recipient @tablet',
   await colleague.applyAction(colleagueCopy.id, 'ack/reject', {
     reason: 'Nicht mandatiert',
   });
-  await device.advanceClock(30_000);
+  await device.spendMinutesInBackground(0);
 
   const arrivalTime = new Date(courtCopy.receivedAt ?? 0).toLocaleTimeString(
     'de-DE',
