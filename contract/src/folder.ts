@@ -33,3 +33,20 @@ export function isMoveTarget(folder: Pick<Folder, 'type'>): boolean {
 export function canHaveSubfolders(folder: Pick<Folder, 'type'>): boolean {
   return folder.type !== 'drafts' && folder.type !== 'trash';
 }
+
+const TYPE_ORDER: readonly FolderType[] = [
+  'inbox',
+  'sent',
+  'drafts',
+  'trash',
+  'custom',
+];
+const nameCollator = new Intl.Collator('de', { numeric: true });
+
+/** Orders system folders first, then custom folders by name. */
+export function compareFolders(a: Folder, b: Folder): number {
+  return (
+    TYPE_ORDER.indexOf(a.type) - TYPE_ORDER.indexOf(b.type) ||
+    nameCollator.compare(a.name, b.name)
+  );
+}

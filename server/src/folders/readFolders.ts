@@ -1,21 +1,15 @@
-import type { Folder, FolderType } from '@siegelpost/contract';
+import {
+  compareFolders,
+  type Folder,
+  type FolderType,
+} from '@siegelpost/contract';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/apiError';
 
-const TYPE_ORDER: FolderType[] = ['inbox', 'sent', 'drafts', 'trash', 'custom'];
-const nameCollator = new Intl.Collator('de', { numeric: true });
-
 export function getFolderNameLabel(folderId: string): string {
   return `folder-name/${folderId}`;
-}
-
-function compareFolders(a: Folder, b: Folder): number {
-  return (
-    TYPE_ORDER.indexOf(a.type) - TYPE_ORDER.indexOf(b.type) ||
-    nameCollator.compare(a.name, b.name)
-  );
 }
 
 /** Lists system folders first, then custom folders by name. */

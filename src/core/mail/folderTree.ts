@@ -1,4 +1,4 @@
-import type { Folder, FolderType } from '@siegelpost/contract';
+import { compareFolders, type Folder } from '@siegelpost/contract';
 import { groupBy } from 'es-toolkit';
 
 export interface FolderNode {
@@ -10,23 +10,7 @@ export interface FolderNode {
   subtreeUnreadCount: number;
 }
 
-const TYPE_ORDER: readonly FolderType[] = [
-  'inbox',
-  'sent',
-  'drafts',
-  'trash',
-  'custom',
-];
 const ROOT_ID = '';
-
-const nameCollator = new Intl.Collator('de', { numeric: true });
-
-function compareFolders(a: Folder, b: Folder): number {
-  return (
-    TYPE_ORDER.indexOf(a.type) - TYPE_ORDER.indexOf(b.type) ||
-    nameCollator.compare(a.name, b.name)
-  );
-}
 
 /** Lists the tree depth first: system folders, then custom folders by name. */
 export function listFolderNodes(folders: readonly Folder[]): FolderNode[] {
