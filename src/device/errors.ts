@@ -10,6 +10,10 @@ export class StorageError extends Error {
   }
 }
 
+export function isDiskFullError(error: unknown): boolean {
+  return error instanceof StorageError && error.kind === 'disk_full';
+}
+
 /**
  * `key_lost` is permanent: the system discarded the key of the item.
  * `unavailable` is temporary, for example while the device is locked.

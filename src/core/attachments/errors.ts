@@ -1,4 +1,4 @@
-import { StorageError } from '../../device/errors';
+import { isDiskFullError } from '../../device/errors';
 import type { DraftAttachment, FileFailure } from '../../models/attachments';
 import {
   ApiError,
@@ -59,7 +59,5 @@ export function getFileFailure(error: unknown): FileFailure {
   if (error instanceof CorruptFileError) {
     return 'corrupt';
   }
-  const isDiskFull =
-    error instanceof StorageError && error.kind === 'disk_full';
-  return isDiskFull ? 'disk_full' : 'unknown';
+  return isDiskFullError(error) ? 'disk_full' : 'unknown';
 }

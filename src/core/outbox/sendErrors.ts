@@ -1,4 +1,4 @@
-import { StorageError } from '../../device/errors';
+import { isDiskFullError, StorageError } from '../../device/errors';
 import type { Draft, SendError, StorageFailure } from '../../models/outbox';
 import {
   ApiError,
@@ -26,9 +26,7 @@ export class NotSentError extends Error {
 }
 
 export function getStorageFailure(error: unknown): StorageFailure {
-  return error instanceof StorageError && error.kind === 'disk_full'
-    ? 'disk_full'
-    : 'storage';
+  return isDiskFullError(error) ? 'disk_full' : 'storage';
 }
 
 /**
