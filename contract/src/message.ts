@@ -68,7 +68,12 @@ export const messagePageSchema = z.object({
 });
 export type MessagePage = z.infer<typeof messagePageSchema>;
 
-export const changesQuerySchema = z.object({ since: z.string().optional() });
+export const changesQuerySchema = z.object({
+  since: z.string().optional(),
+  /** `edited` asks for `unreadCounts` in place of an unedited folder list. */
+  folders: z.enum(['all', 'edited']).default('all'),
+});
+export type ChangesQuery = z.infer<typeof changesQuerySchema>;
 
 export const changesSchema = z.object({
   cursor: z.string(),
@@ -76,6 +81,8 @@ export const changesSchema = z.object({
   messages: z.array(messageSummarySchema),
   removedMessageIds: z.array(z.string()),
   folders: z.array(folderSchema).nullable(),
+  /** By folder id; a folder without unread messages is omitted. */
+  unreadCounts: z.record(z.string(), z.int()).optional(),
 });
 export type Changes = z.infer<typeof changesSchema>;
 

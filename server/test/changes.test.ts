@@ -1,3 +1,4 @@
+import type { Changes } from '@siegelpost/contract';
 import { sql } from 'kysely';
 
 import type { TestMailbox } from '../../dev/client/testMailbox';
@@ -82,6 +83,48 @@ test('a new folder is reported', async () => {
   expect((await mailbox.getChanges(initialCursor)).folders).toContainEqual(
     folder,
   );
+});
+
+describe('with folders=edited', () => {
+  const getEditedChanges = (cursor: string) =>
+    mailbox.fetchJson<Changes>(
+      'GET',
+      `/changes?since=${cursor}&folders=edited`,
+    );
+
+  test('reading the last unread message leaves no count', async () => {
+    const { id } = await mailbox.receiveMessage(sender);
+    await mailbox.fetchJson('POST', `/messages/${id}/read`, { read: true });
+
+    expect((await getEditedChanges(initialCursor)).unreadCounts).toEqual({});
+  });
+
+  test.each([
+    ['renamed', 'PATCH', { name: 'Archiv' }],
+    ['deleted', 'DELETE', undefined],
+  ])('a %s folder brings the whole list', async (_edit, method, body) => {
+    const { id } = await mailbox.createFolder('Akten');
+    const { cursor } = await mailbox.getChanges();
+
+    await mailbox.fetchJson(method, `/folders/${id}`, body);
+
+    expect((await getEditedChanges(cursor)).folders).toEqual(
+      await mailbox.listFolders(),
+    );
+  });
+
+  test('a page lists a folder that only the next page creates', async () => {
+    const { id } = await mailbox.receiveMessage(sender);
+    await recordChanges(
+      backend.context,
+      Array.from({ length: 999 }, () => ({ mailboxId, copyId: id })),
+    );
+    const folder = await mailbox.createFolder('Akten');
+
+    expect((await getEditedChanges(initialCursor)).folders).toContainEqual(
+      folder,
+    );
+  });
 });
 
 test('more than 1,000 changes are split into pages', async () => {

@@ -50,7 +50,18 @@ describeContract(createParties => {
     const { lawyer, court } = await createParties();
     const { cursor } = await lawyer.api.getChanges();
 
+    const { folderId } = await lawyer.receiveMessage(court);
+
+    const { folders, unreadCounts } = await lawyer.api.getChanges(cursor);
+    expect([folders, unreadCounts]).toEqual([null, { [folderId]: 1 }]);
+  });
+
+  test('the change feed carries all folders after one was edited', async () => {
+    const { lawyer, court } = await createParties();
+    const { cursor } = await lawyer.api.getChanges();
+
     await court.sendMessage([lawyer]);
+    await lawyer.api.createFolder('Mandate', null);
 
     expect((await lawyer.api.getChanges(cursor)).folders).toContainEqual(
       expect.objectContaining({ type: 'inbox', unreadCount: 1 }),

@@ -1,7 +1,11 @@
-import { type Changes, MAX_MESSAGE_PAGE_SIZE } from '@siegelpost/contract';
+import {
+  type Changes,
+  type ChangesQuery,
+  MAX_MESSAGE_PAGE_SIZE,
+} from '@siegelpost/contract';
 
 import { runInTransaction, type ServerContext } from '../context';
-import { listFolders } from '../folders/readFolders';
+import { countUnreadByFolderId, listFolders } from '../folders/readFolders';
 import { ApiError } from '../http/apiError';
 import { findSummaries } from '../messages/readMessages';
 import { type FeedPosition, formatCursor, parseCursor } from './cursor';
@@ -27,6 +31,7 @@ async function readPage(
   snapshot: ServerContext,
   mailboxId: number,
   since: FeedPosition,
+  folderMode: ChangesQuery['folders'],
 ): Promise<Changes> {
   // The cursor's own change, one page, and one more row to detect a next page.
   const [start, ...laterChanges] = await snapshot.db
@@ -49,28 +54,37 @@ async function readPage(
   const copyIds = [...new Set(page.flatMap(change => change.copy_id ?? []))];
   const messages = await findSummaries(snapshot, mailboxId, copyIds);
   const existingIds = new Set(messages.map(message => message.id));
+  const more = laterChanges.length > page.length;
+  // A message can already be in a folder that a later page creates.
+  const needsFolderList =
+    folderMode === 'all' || more || page.some(change => !change.copy_id);
   return {
     cursor: formatCursor(end),
-    more: laterChanges.length > page.length,
+    more,
     messages,
     removedMessageIds: copyIds.filter(id => !existingIds.has(id)),
-    folders: await listFolders(snapshot, mailboxId),
+    ...(needsFolderList
+      ? { folders: await listFolders(snapshot, mailboxId) }
+      : {
+          folders: null,
+          unreadCounts: await countUnreadByFolderId(snapshot, mailboxId),
+        }),
   };
 }
 
-/** Reads the current state of whatever changed after `cursor`. */
+/** Reads the current state of whatever changed after the cursor `since`. */
 export async function readChanges(
   context: ServerContext,
   mailboxId: number,
-  cursor: string,
+  query: Required<ChangesQuery>,
 ): Promise<Changes> {
-  const since = parseCursor(cursor);
+  const since = parseCursor(query.since);
   if (!since) {
     throw createUnknownCursorError();
   }
   return runInTransaction(
     context,
-    snapshot => readPage(snapshot, mailboxId, since),
+    snapshot => readPage(snapshot, mailboxId, since, query.folders),
     'repeatable read',
   );
 }

@@ -15,9 +15,9 @@ export const changeRoutes: RoutePlugin = async (app, { context }) => {
         response: { 200: changesSchema },
       },
     },
-    async ({ session, query: { since } }) =>
+    async ({ session, query: { since, folders } }) =>
       since === undefined || since === session.currentCursor
         ? createEmptyChanges(session.currentCursor)
-        : readChanges(context, session.mailboxId, since),
+        : readChanges(context, session.mailboxId, { since, folders }),
   );
 };

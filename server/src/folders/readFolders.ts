@@ -8,6 +8,11 @@ import { type RawBuilder, sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/apiError';
 
+const unreadCount = sql<number>`(
+  select count(*)::integer from message_copies
+  where folder_id = folders.id and not is_read
+)`;
+
 export function getFolderNameLabel(folderId: string): string {
   return `folder-name/${folderId}`;
 }
@@ -18,10 +23,6 @@ export async function listFolders(
   mailboxId: number,
   filter: { id?: string; parent_id?: string | null } = {},
 ): Promise<Folder[]> {
-  const unreadCount = sql<number>`(
-    select count(*)::integer from message_copies
-    where folder_id = folders.id and not is_read
-  )`;
   const rows = await db
     .selectFrom('folders')
     .selectAll()
@@ -41,6 +42,21 @@ export async function listFolders(
       unreadCount: row.unread_count,
     }))
     .sort(compareFolders);
+}
+
+/** Omits the folders that have no unread message. */
+export async function countUnreadByFolderId(
+  { db }: ServerContext,
+  mailboxId: number,
+): Promise<Record<string, number>> {
+  const rows = await db
+    .selectFrom('folders')
+    .select(['id', unreadCount.as('count')])
+    .where('mailbox_id', '=', mailboxId)
+    .execute();
+  return Object.fromEntries(
+    rows.filter(row => row.count > 0).map(row => [row.id, row.count]),
+  );
 }
 
 /** `missingCode` is `not_found` for a read and `folder_missing` for a write. */

@@ -74,7 +74,12 @@ export class MailApi {
   /** Without `since`, resolves with the current cursor and no changes. */
   getChanges(since?: string, signal?: AbortSignal): Promise<Changes> {
     return this.client.fetchJson(
-      { method: 'GET', path: '/changes', query: { since }, signal },
+      {
+        method: 'GET',
+        path: '/changes',
+        query: { since, folders: 'edited' },
+        signal,
+      },
       changesSchema,
     );
   }

@@ -1,4 +1,4 @@
-import type { Folder, MessagePage } from '@siegelpost/contract';
+import type { Changes, Folder, MessagePage } from '@siegelpost/contract';
 
 import { hasErrorCode } from '../api/errors';
 import type { MailApi } from '../api/mailApi';
@@ -31,6 +31,19 @@ export async function initializeCache(
   });
 }
 
+function updateFolders(
+  knownFolders: readonly Folder[],
+  { folders, unreadCounts }: Changes,
+): readonly Folder[] {
+  if (!unreadCounts) {
+    return folders ?? knownFolders;
+  }
+  return knownFolders.map(folder => ({
+    ...folder,
+    unreadCount: unreadCounts[folder.id] ?? 0,
+  }));
+}
+
 /** Resolves with whether the backend has more changes. */
 export async function fetchChanges(
   { api, store, signal }: StepContext,
@@ -43,7 +56,7 @@ export async function fetchChanges(
       await store.commit(({ checkpoint }) => ({
         checkpoint: {
           cursor: changes.cursor,
-          folders: changes.folders ?? checkpoint.folders,
+          folders: updateFolders(checkpoint.folders, changes),
           lastSyncAt,
         },
         messages: createMessageChanges(

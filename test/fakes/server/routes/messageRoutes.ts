@@ -1,5 +1,7 @@
 import {
   type Changes,
+  type ChangesQuery,
+  changesQuerySchema,
   MAX_MESSAGE_PAGE_SIZE,
   type MessagePage,
   messageSummarySchema,
@@ -23,7 +25,19 @@ function assertFound(isFound: boolean): void {
   }
 }
 
-function getChanges(mailbox: FakeMailbox, since: string | undefined): Changes {
+function countUnreadByFolderId(mailbox: FakeMailbox): Record<string, number> {
+  return Object.fromEntries(
+    mailbox
+      .listFolders()
+      .filter(folder => folder.unreadCount > 0)
+      .map(folder => [folder.id, folder.unreadCount]),
+  );
+}
+
+function getChanges(
+  mailbox: FakeMailbox,
+  { since, folders }: ChangesQuery,
+): Changes {
   const { changeLog, messages } = mailbox;
   const startIndex = Number(since ?? changeLog.length);
   if (!Number.isInteger(startIndex) || startIndex > changeLog.length) {
@@ -38,18 +52,26 @@ function getChanges(mailbox: FakeMailbox, since: string | undefined): Changes {
     uniq(compact(entries)),
     id => messages.has(id),
   );
-  return {
+  const page = {
     cursor: String(endIndex),
     more: endIndex < changeLog.length,
     messages: summaryListSchema.parse(changedIds.map(id => messages.get(id))),
     removedMessageIds,
-    folders: entries.length > 0 ? mailbox.listFolders() : null,
+    folders: null,
   };
+  if (entries.length === 0) {
+    return page;
+  }
+  return folders === 'all' || page.more || entries.includes(null)
+    ? { ...page, folders: mailbox.listFolders() }
+    : { ...page, unreadCounts: countUnreadByFolderId(mailbox) };
 }
 
 export const messageRoutes: Routes = {
   'GET /changes': ({ mailbox, request }) =>
-    createJsonResponse(getChanges(mailbox, request.query.since)),
+    createJsonResponse(
+      getChanges(mailbox, changesQuerySchema.parse(request.query)),
+    ),
 
   'GET /messages': ({ mailbox, request }) => {
     const { folder = '', limit = '50', cursor } = request.query;
