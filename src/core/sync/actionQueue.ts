@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy, zip } from 'es-toolkit';
 
 import type {
   ActionNotice,
@@ -44,10 +44,15 @@ export class ActionQueue {
   constructor(private readonly vault: Vault) {}
 
   async load(): Promise<void> {
-    for (const key of await this.vault.listKeys(KEY_PREFIX)) {
+    const keys = await this.vault.listKeys(KEY_PREFIX);
+    const records = await this.vault.readMany<PendingRecord | RefusalNotice>(
+      keys,
+    );
+    for (const [key, record] of zip(keys, records)) {
       const id = key.slice(KEY_PREFIX.length);
-      const record = await this.readRecord(id);
-      if (record) {
+      if (record instanceof CorruptRecordError) {
+        this.records.set(id, { type: 'corrupt', id });
+      } else if (record) {
         this.records.set(id, record);
       }
     }
@@ -73,21 +78,6 @@ export class ActionQueue {
       }
     }
     this.rebuildLists();
-  }
-
-  private async readRecord(
-    id: string,
-  ): Promise<PendingRecord | ActionNotice | null> {
-    try {
-      return await this.vault.read<PendingRecord | RefusalNotice>(
-        KEY_PREFIX + id,
-      );
-    } catch (error) {
-      if (error instanceof CorruptRecordError) {
-        return { type: 'corrupt', id };
-      }
-      throw error;
-    }
   }
 
   private getPendingRecords(): PendingRecord[] {

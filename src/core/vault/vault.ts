@@ -25,6 +25,8 @@ export class CorruptRecordError extends Error {
 /** JSON values by key; null deletes the record. */
 export type VaultRecords = Record<string, object | null>;
 
+type ReadResult<Value> = Value | CorruptRecordError | null;
+
 type VaultServices = CryptoServices & Pick<Services, 'keyValueStore'>;
 
 export function getVaultRowPrefix(accountId: string): string {
@@ -54,23 +56,30 @@ export class Vault {
   }
 
   /** Resolves with null if absent; rejects with `CorruptRecordError`. */
-  read<Value extends object>(key: string): Promise<Value | null> {
+  async read<Value extends object>(key: string): Promise<Value | null> {
+    const [record = null] = await this.readMany<Value>([key]);
+    if (record instanceof CorruptRecordError) {
+      throw record;
+    }
+    return record;
+  }
+
+  /** In the order of `keys`. An error stands in for each corrupt record. */
+  readMany<Value extends object>(
+    keys: readonly string[],
+  ): Promise<ReadResult<Value>[]> {
     return this.queue.run(async () => {
-      const base64 = await this.readParts(key);
-      if (base64 === null) {
-        return null;
+      const firstRows = await this.services.keyValueStore.getMany(
+        keys.map(key => this.rowPrefix + key),
+      );
+      const records: ReadResult<Value>[] = [];
+      for (const key of keys) {
+        const firstRow = firstRows[this.rowPrefix + key];
+        records.push(
+          firstRow ? await this.unsealRecord<Value>(key, firstRow) : null,
+        );
       }
-      const { encoding } = this.services;
-      try {
-        const json = await unsealBytes(this.services, {
-          key: this.dataKey,
-          context: this.rowPrefix + key,
-          data: encoding.decodeBase64(base64),
-        });
-        return JSON.parse(encoding.decodeUtf8(json)) as Value;
-      } catch {
-        throw new CorruptRecordError(key);
-      }
+      return records;
     });
   }
 
@@ -150,16 +159,37 @@ export class Vault {
     );
   }
 
-  private async readParts(key: string): Promise<string | null> {
-    const { keyValueStore } = this.services;
+  private async unsealRecord<Value>(
+    key: string,
+    firstRow: string,
+  ): Promise<Value | CorruptRecordError> {
+    const { encoding } = this.services;
     const rowKey = this.rowPrefix + key;
-    const firstRow = (await keyValueStore.getMany([rowKey]))[rowKey];
-    if (!firstRow) {
-      return null;
+    const base64 = await this.readParts(rowKey, firstRow);
+    if (base64 === null) {
+      return new CorruptRecordError(key);
     }
+    try {
+      const json = await unsealBytes(this.services, {
+        key: this.dataKey,
+        context: rowKey,
+        data: encoding.decodeBase64(base64),
+      });
+      return JSON.parse(encoding.decodeUtf8(json)) as Value;
+    } catch {
+      return new CorruptRecordError(key);
+    }
+  }
+
+  /** Resolves with null if `firstRow` has no valid header. */
+  private async readParts(
+    rowKey: string,
+    firstRow: string,
+  ): Promise<string | null> {
+    const { keyValueStore } = this.services;
     const header = HEADER_PATTERN.exec(firstRow);
     if (!header) {
-      throw new CorruptRecordError(key);
+      return null;
     }
     const firstPart = firstRow.slice(header[0].length);
     const otherKeys = range(1, Number(header[1])).map(partIndex =>

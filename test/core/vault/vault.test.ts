@@ -85,3 +85,18 @@ test('a closed vault refuses writes', async () => {
 
   await expect(vault.write({ draft: {} })).rejects.toThrow(CancelledError);
 });
+
+test('a corrupt record does not affect those that are read with it', async () => {
+  const { rows, vault } = createVault();
+  await vault.write({ corrupt: { value: 1 }, intact: { value: 2 } });
+  rows.set(
+    [...rows.keys()].find(key => key.endsWith('corrupt'))!,
+    '1:1:AAAA',
+  );
+
+  expect(await vault.readMany(['corrupt', 'absent', 'intact'])).toEqual([
+    expect.any(CorruptRecordError),
+    null,
+    { value: 2 },
+  ]);
+});
