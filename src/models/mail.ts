@@ -1,6 +1,7 @@
 import type { Folder, Message, MessageSummary } from '@siegelpost/contract';
 
 import type { ActionNotice, PendingAction } from './pendingAction';
+import type { ShardedMap } from './shardedMap';
 
 /** A message as screens show it: the backend's row with pending actions applied. */
 export interface MailMessage extends MessageSummary {
@@ -12,7 +13,7 @@ export type MessageContent = Pick<Message, 'body' | 'attachments'>;
 
 /** An unchanged row or list keeps its identity between snapshots. */
 export interface MessageIndex {
-  byId: ReadonlyMap<string, MailMessage>;
+  byId: ShardedMap<MailMessage>;
   /** Newest first. */
   byFolderId: ReadonlyMap<string, readonly MailMessage[]>;
   /** Messages of all folders that await an answer, oldest first. */

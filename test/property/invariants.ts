@@ -2,6 +2,7 @@ import type { MessageSummary, Recipient } from '@siegelpost/contract';
 import { countBy, groupBy, isEqual, keyBy } from 'es-toolkit';
 import { isMatch } from 'es-toolkit/compat';
 
+import { listIndexedMessages } from '../../src/core/sync/messageIndex';
 import { getOutboxStatus } from '../../src/models/outbox';
 import { isAnswer } from '../../src/models/pendingAction';
 import { listAllMessages } from './environment';
@@ -120,10 +121,14 @@ export async function checkFinalState(simulation: Simulation) {
 
   const deviceViolations = devices.flatMap(device => {
     const { folders, messages, pendingActions } = device.getMail();
+    const rows = listIndexedMessages(messages);
     return listViolations({
+      'A listed row differs from its indexed one': rows.some(
+        row => messages.byId.get(row.id) !== row,
+      ),
       'An action is still pending': pendingActions.length > 0,
       'Messages differ from the server': !isEqual(
-        Object.fromEntries(messages.byId),
+        keyBy(rows, row => row.id),
         serverMessages,
       ),
       'Folders differ from the server': !isEqual(folders, serverFolders),

@@ -1,6 +1,7 @@
 import type { MessageSummary } from '@siegelpost/contract';
 import { noop, sortBy } from 'es-toolkit';
 
+import { listIndexedMessages } from '../../src/core/sync/messageIndex';
 import { listReceiptDays } from '../../src/core/sync/receiptDays';
 import { getServerTime } from '../../src/reducers/connection';
 import {
@@ -67,7 +68,7 @@ export class UserActions {
     const { accountId, store } = device;
     const { folders, messages } = device.getMail();
     const message = pickElement(
-      sortBy([...messages.byId.values()], ['subject']),
+      sortBy(listIndexedMessages(messages), ['subject']),
       event.index,
     );
     if (!message) {

@@ -12,6 +12,7 @@ import type { AttachmentCache } from '../attachments/attachmentCache';
 import type { Outbox } from '../outbox/outbox';
 import { CancelledError, throwIfCancelled } from '../state/cancellation';
 import type { MailSync } from '../sync/mailSync';
+import { listIndexedMessages } from '../sync/messageIndex';
 import type { MailboxContext } from './mailboxContext';
 
 const RECENT_MESSAGE_AGE_MS = 30 * DAY_MS;
@@ -96,7 +97,7 @@ export class Prefetcher {
     ).toISOString();
     const needsContent = ({ id, read, sentAt }: MailMessage): boolean =>
       (!read || sentAt >= recentSince) && !cachedIds.has(id);
-    const newestFirst = [...messages.byId.values()]
+    const newestFirst = listIndexedMessages(messages)
       .filter(needsContent)
       .sort((a, b) => (a.sentAt > b.sentAt ? -1 : 1));
     return [

@@ -1,14 +1,15 @@
 import type { Folder } from '@siegelpost/contract';
+import { groupBy } from 'es-toolkit';
 
 import type { MailMessage, MessageIndex } from '../../models/mail';
+import { ShardedMap } from '../../models/shardedMap';
+import { replaceSortedItems } from '../state/sortedList';
 
 /** New rows by message id; null removes the message. */
 export type MessageChanges = ReadonlyMap<string, MailMessage | null>;
 
-type Comparator = (a: MailMessage, b: MailMessage) => number;
-
 export const EMPTY_MESSAGE_INDEX: MessageIndex = {
-  byId: new Map(),
+  byId: new ShardedMap(),
   byFolderId: new Map(),
   openReceipts: [],
 };
@@ -39,48 +40,8 @@ export function compareNewestFirst(a: MailMessage, b: MailMessage): number {
   return compareOldestFirst(b, a);
 }
 
-/** Binary search for the index that `row` has, or would have, in `rows`. */
-function findSortedIndex(
-  rows: readonly MailMessage[],
-  row: MailMessage,
-  compare: Comparator,
-): number {
-  let low = 0;
-  let high = rows.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (compare(rows[middle] as MailMessage, row) < 0) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
-}
-
-interface Replacement {
-  oldRows: readonly MailMessage[];
-  newRows: readonly MailMessage[];
-}
-
-/** Returns `list` itself if no replaced row is a member. */
-function replaceRows(
-  list: readonly MailMessage[],
-  { oldRows, newRows }: Replacement,
-  isMember: (row: MailMessage) => boolean,
-  compare: Comparator,
-): readonly MailMessage[] {
-  if (!oldRows.some(isMember) && !newRows.some(isMember)) {
-    return list;
-  }
-  const rows = list.slice();
-  for (const row of oldRows.filter(isMember)) {
-    rows.splice(findSortedIndex(rows, row, compare), 1);
-  }
-  for (const row of newRows.filter(isMember)) {
-    rows.splice(findSortedIndex(rows, row, compare), 0, row);
-  }
-  return rows;
+export function listIndexedMessages(index: MessageIndex): MailMessage[] {
+  return [...index.byFolderId.values()].flat();
 }
 
 /** Rebuilds only the lists that `changes` touch. */
@@ -93,30 +54,31 @@ export function updateMessageIndex(
   }
   const oldRows = [...changes.keys()].flatMap(id => index.byId.get(id) ?? []);
   const newRows = [...changes.values()].filter(row => row !== null);
-  const replacement = { oldRows, newRows };
-
-  const byId = new Map(index.byId);
-  oldRows.forEach(row => byId.delete(row.id));
-  newRows.forEach(row => byId.set(row.id, row));
+  const oldByFolderId = groupBy(oldRows, row => row.folderId);
+  const newByFolderId = groupBy(newRows, row => row.folderId);
 
   const byFolderId = new Map(index.byFolderId);
-  const folderIds = new Set([...oldRows, ...newRows].map(row => row.folderId));
-  for (const folderId of folderIds) {
-    const isInFolder = (row: MailMessage): boolean => row.folderId === folderId;
-    const list = byFolderId.get(folderId) ?? [];
-    byFolderId.set(
-      folderId,
-      replaceRows(list, replacement, isInFolder, compareNewestFirst),
+  for (const folderId of Object.keys({ ...oldByFolderId, ...newByFolderId })) {
+    const rows = replaceSortedItems(
+      byFolderId.get(folderId) ?? [],
+      {
+        removedItems: oldByFolderId[folderId] ?? [],
+        addedItems: newByFolderId[folderId] ?? [],
+      },
+      compareNewestFirst,
     );
+    byFolderId.set(folderId, rows);
   }
 
-  const openReceipts = replaceRows(
+  const openReceipts = replaceSortedItems(
     index.openReceipts,
-    replacement,
-    isOpenReceipt,
+    {
+      removedItems: oldRows.filter(isOpenReceipt),
+      addedItems: newRows.filter(isOpenReceipt),
+    },
     compareOldestFirst,
   );
-  return { byId, byFolderId, openReceipts };
+  return { byId: index.byId.applyChanges(changes), byFolderId, openReceipts };
 }
 
 /** The folders with the unread counts that they have after `changes`. */

@@ -3,6 +3,8 @@ import {
   messageSummarySchema,
 } from '@siegelpost/contract';
 
+import { SECOND_MS } from '../../constants/time';
+import type { Clock } from '../../device/clock';
 import {
   isAnswer,
   type PendingAction,
@@ -14,8 +16,11 @@ import { getActionRequest } from './actionCommands';
 import { adjustUnreadCounts } from './messageIndex';
 import type { StepContext } from './syncSteps';
 
-/** Each commit applies the whole remaining queue to the whole mailbox. */
-const MAX_ACTIONS_PER_COMMIT = 25;
+/**
+ * Each commit applies the whole remaining queue to the mailbox. Spacing them by
+ * time keeps that a small share of the replay, however long the queue is.
+ */
+const COMMIT_INTERVAL_MS = 2 * SECOND_MS;
 
 interface ReplayResult {
   message: MessageSummary | null;
@@ -66,13 +71,16 @@ async function postAction(
  * Posts the next actions in order, and commits their results together. Rejects
  * at the first one that is neither applied nor refused, and leaves it queued.
  */
-export async function replayActions(context: StepContext): Promise<void> {
+export async function replayActions(
+  context: StepContext,
+  clock: Clock,
+): Promise<void> {
   const { store } = context;
-  const batch = store.getSnapshot().actions.slice(0, MAX_ACTIONS_PER_COMMIT);
+  const commitTime = clock.getMonotonicTime() + COMMIT_INTERVAL_MS;
   const changes = new Map<string, MessageSummary | null>();
   const queue = new Map<string, RefusalNotice | null>();
   try {
-    for (const action of batch) {
+    for (const action of store.getSnapshot().actions) {
       throwIfCancelled(context.signal);
       if (isAnswer(action) && !action.mayHaveArrived) {
         await store.saveActions(() => [{ ...action, mayHaveArrived: true }]);
@@ -80,8 +88,8 @@ export async function replayActions(context: StepContext): Promise<void> {
       const { message, notice } = await postAction(context, action);
       changes.set(action.messageId, message);
       queue.set(action.id, notice);
-      if (isAnswer(action)) {
-        // Until the commit, it reads as not sent.
+      // Until the commit, an answer reads as not sent.
+      if (isAnswer(action) || clock.getMonotonicTime() >= commitTime) {
         break;
       }
     }

@@ -202,9 +202,10 @@ export class SyncLoop extends SnapshotPublisher<SyncStatus> {
   }
 
   private async replay(step: StepContext): Promise<void> {
+    const { clock } = this.context.services;
     this.needsChanges = true;
     try {
-      await replayActions(step);
+      await replayActions(step, clock);
     } catch (error) {
       if (
         error instanceof CancelledError ||
@@ -215,8 +216,7 @@ export class SyncLoop extends SnapshotPublisher<SyncStatus> {
       // The run goes on, so that new mail arrives while the action waits.
       const failureCount = (this.getFailedReplay()?.failureCount ?? 0) + 1;
       this.nextReplayTime =
-        this.context.services.clock.getMonotonicTime() +
-        getRetryDelayMs(error, failureCount);
+        clock.getMonotonicTime() + getRetryDelayMs(error, failureCount);
       const failure = getSyncFailure(error);
       const actionId = this.store.getSnapshot().actions[0]?.id;
       this.publish({ failedReplay: { actionId, failure, failureCount } });

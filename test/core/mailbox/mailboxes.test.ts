@@ -1,3 +1,4 @@
+import { listIndexedMessages } from '../../../src/core/sync/messageIndex';
 import { switchAccount } from '../../../src/reducers/accounts';
 import {
   loadMessageContent,
@@ -64,7 +65,9 @@ test('L2: a slow response lands in its own mailbox after a switch', async () => 
   await flushPromises();
 
   expect(selectMessage(store.getState(), lawyerId, id)?.id).toBe(id);
-  expect(selectMail(store.getState(), firmId).messages.byId.size).toBe(0);
+  expect(
+    listIndexedMessages(selectMail(store.getState(), firmId).messages).length,
+  ).toBe(0);
 });
 
 test('the queue of an inactive mailbox is replayed', async () => {
@@ -124,7 +127,9 @@ describe('with cached mail, a draft and a pending answer', () => {
     await store.dispatch(clearCache());
     const state = (await restartAndUnlock(device)).getState();
 
-    expect(selectMail(state, lawyerId).messages.byId.size).toBe(0);
+    expect(
+      listIndexedMessages(selectMail(state, lawyerId).messages).length,
+    ).toBe(0);
     expect(selectMail(state, lawyerId).pendingActions).toMatchObject([
       { kind: 'ackReject' },
     ]);

@@ -1,3 +1,4 @@
+import { listIndexedMessages } from '../../../src/core/sync/messageIndex';
 import { selectAccounts } from '../../../src/reducers/accounts';
 import { selectMail } from '../../../src/reducers/mail';
 import {
@@ -60,7 +61,7 @@ test('clearing the cache empties every mailbox and keeps the accounts', async ()
   const state = (await restartAndUnlock(device)).getState();
 
   const messageCounts = selectAccounts(state).map(
-    ({ id }) => selectMail(state, id).messages.byId.size,
+    ({ id }) => listIndexedMessages(selectMail(state, id).messages).length,
   );
   expect(messageCounts).toEqual([0, 0]);
 });

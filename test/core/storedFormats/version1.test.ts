@@ -1,3 +1,4 @@
+import { listIndexedMessages } from '../../../src/core/sync/messageIndex';
 import {
   createMessageFile,
   type FileSource,
@@ -64,7 +65,7 @@ test('a pending answer and a notice open', async () => {
 
 test('a cached message opens with its text and file', async () => {
   const { account, dispatch, mail, readFileText } = await openStoredApp();
-  const [message] = mail.messages.byId.values();
+  const [message] = listIndexedMessages(mail.messages);
   const content = await dispatch(loadMessageContent(account.id, message!.id));
   const file = createMessageFile(message!.id, content.attachments[0]!);
 

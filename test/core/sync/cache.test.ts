@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { HOUR_MS, SECOND_MS } from '../../../src/constants/time';
+import { listIndexedMessages } from '../../../src/core/sync/messageIndex';
 import { createFakes } from '../../support/testContext';
 import { openMailbox } from '../../support/testMailbox';
 import { flushPromises } from '../../support/waiting';
@@ -45,9 +46,9 @@ test('a first sync shows the newest inbox rows before any other page', async () 
 
   const mailbox = await startMailbox(fakes);
 
-  expect(new Set(getMail(mailbox).messages.byId.keys())).toEqual(
-    new Set(ids.slice(-50)),
-  );
+  expect(
+    new Set(listIndexedMessages(getMail(mailbox).messages).map(({ id }) => id)),
+  ).toEqual(new Set(ids.slice(-50)));
 });
 
 test('a refresh with changes in several folders is one request', async () => {
@@ -111,7 +112,9 @@ test('the first screen has the old open receipts and counts with pending actions
   device.restartApp();
   const restarted = await openMailbox(device, lawyer);
 
-  expect(getMail(restarted).messages.byId.size).toBeLessThan(1_000);
+  expect(listIndexedMessages(getMail(restarted).messages).length).toBeLessThan(
+    1_000,
+  );
   expect(getMail(restarted).messages.openReceipts).toHaveLength(1);
   expect(getUnreadCount(restarted, lawyer.folderIds.inbox)).toBe(1);
 });
@@ -125,7 +128,9 @@ test('an unknown cursor reloads the mailbox', async () => {
   await mailbox.sync.refresh();
   await flushPromises();
 
-  expect([...getMail(mailbox).messages.byId.keys()]).toEqual([ids[1]]);
+  expect(
+    listIndexedMessages(getMail(mailbox).messages).map(({ id }) => id),
+  ).toEqual([ids[1]]);
 });
 
 test.each(['bucket', 'manifest', 'checkpoint'])(
@@ -140,7 +145,7 @@ test.each(['bucket', 'manifest', 'checkpoint'])(
     const restarted = await startMailbox(fakes);
     await setConnected(fakes, true);
 
-    expect(getMail(restarted).messages.byId.size).toBe(120);
+    expect(listIndexedMessages(getMail(restarted).messages).length).toBe(120);
     expect(getRow(restarted, ids[0]!)?.folderId).toBe(lawyer.folderIds.trash);
   },
 );
@@ -153,7 +158,7 @@ test('a corrupt bucket leaves the other rows readable offline', async () => {
 
   const restarted = await startMailbox(fakes);
 
-  expect(getMail(restarted).messages.byId.size).toBe(70);
+  expect(listIndexedMessages(getMail(restarted).messages).length).toBe(70);
 });
 
 test('changes that meet a full disk are reported and fetched again', async () => {
@@ -192,5 +197,5 @@ test('clearing the cache cancels a request in flight', async () => {
   releaseChanges();
   await flushPromises();
 
-  expect(getMail(mailbox).messages.byId.size).toBe(0);
+  expect(listIndexedMessages(getMail(mailbox).messages).length).toBe(0);
 });
