@@ -1,10 +1,14 @@
 import type { DirectoryEntry } from '@siegelpost/contract';
+import { groupBy, uniq } from 'es-toolkit';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { ServerContext } from '../context';
 import type { Tables } from '../database/tables';
 import { isReachable } from '../mailboxes/reachability';
 import type { TsQuery } from './tsquery';
+
+/** PostgreSQL runs the index scans of one statement one after the other. */
+const CONCURRENT_STATEMENT_COUNT = 2;
 
 function selectEntries(
   context: ServerContext,
@@ -40,22 +44,25 @@ function selectMatchingIds(query: TsQuery, limit: number): RawBuilder<unknown> {
   )`;
 }
 
-/** The union of the first `limit` matches, in storage order, of each query. */
+/** The first `limit` matches, in storage order, of each query. Entries can repeat. */
 export async function findCandidates(
   context: ServerContext,
   queries: readonly TsQuery[],
   limit: number,
 ): Promise<DirectoryEntry[]> {
-  if (queries.length === 0) {
-    return [];
-  }
-  const matchingIds = sql.join(
-    [...new Set(queries)].map(query => selectMatchingIds(query, limit)),
-    sql` union all `,
+  const groups = groupBy(
+    uniq(queries).map(query => selectMatchingIds(query, limit)),
+    (_subquery, index) => index % CONCURRENT_STATEMENT_COUNT,
   );
-  return selectEntries(context)
-    .where(sql<boolean>`id = any(array(${matchingIds}))`)
-    .execute();
+  const results = await Promise.all(
+    Object.values(groups).map(subqueries => {
+      const matchingIds = sql.join(subqueries, sql` union all `);
+      return selectEntries(context)
+        .where(sql<boolean>`id = any(array(${matchingIds}))`)
+        .execute();
+    }),
+  );
+  return results.flat();
 }
 
 /** A page of all matches but `excludedSafeIds`, in the order of their import. */

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import type {
   DirectoryEntry,
   DirectoryKind,
@@ -27,7 +29,7 @@ import {
   listRemainingMatches,
 } from './readEntries';
 import { matchAll, matchKinds, type TsQuery } from './tsquery';
-import { findCorrections } from './vocabulary';
+import { type Corrections, findCorrections } from './vocabulary';
 
 /** Independent of the page, so that all pages are cut from the same order. */
 const CANDIDATES_PER_QUERY = 80;
@@ -93,15 +95,25 @@ async function findLiteralMatches(
   return { entries: [...entries, ...remainingEntries], fuzziness };
 }
 
+/** Resolves with null if the query has too many words to correct. */
+async function findQueryCorrections({
+  context,
+  keywords,
+}: Search): Promise<Corrections | null> {
+  if (keywords.length > MAX_CORRECTED_WORD_COUNT) {
+    return null;
+  }
+  // Lets the literal query leave first, so that it runs while edits are listed.
+  await setImmediate();
+  return findCorrections(context.db, keywords);
+}
+
 async function findSimilarMatches(
   search: Search,
+  corrections: Corrections,
   fuzziness: Fuzziness,
 ): Promise<DirectoryEntry[]> {
-  const { context, query, requiredWords, keywords } = search;
-  if (keywords.length > MAX_CORRECTED_WORD_COUNT) {
-    return [];
-  }
-  const corrections = await findCorrections(context.db, keywords, fuzziness);
+  const { query, requiredWords, keywords } = search;
   const documents = await findDocuments(search, [
     ...buildTypoQueries(requiredWords, corrections, fuzziness),
     ...buildOtherPlaceQueries(keywords, corrections),
@@ -129,10 +141,16 @@ async function findResults(
   if (query.words.length === 0) {
     return [];
   }
-  const { entries, fuzziness } = await findLiteralMatches(search, minCount);
-  return entries.length >= minCount
+  const [{ entries, fuzziness }, corrections] = await Promise.all([
+    findLiteralMatches(search, minCount),
+    findQueryCorrections(search),
+  ]);
+  return !corrections || entries.length >= minCount
     ? entries
-    : [...entries, ...(await findSimilarMatches(search, fuzziness))];
+    : [
+        ...entries,
+        ...(await findSimilarMatches(search, corrections, fuzziness)),
+      ];
 }
 
 export async function searchDirectory(

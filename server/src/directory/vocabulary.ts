@@ -1,5 +1,4 @@
 import {
-  type Fuzziness,
   getWordFuzziness,
   listCorrectedPrefixes,
   type QueryWord,
@@ -52,10 +51,9 @@ export async function extendVocabulary(
 export async function findCorrections(
   db: Database,
   words: readonly QueryWord[],
-  fuzziness: Fuzziness,
 ): Promise<Corrections> {
   const guesses = words
-    .filter(word => getWordFuzziness(word, fuzziness) !== 'none')
+    .filter(word => getWordFuzziness(word, 'word') !== 'none')
     .map(word => ({
       word,
       prefixes: listCorrectedPrefixes(word.form, MAX_PREFIX_LENGTH),
