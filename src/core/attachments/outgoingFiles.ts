@@ -3,6 +3,7 @@ import { difference, noop, sumBy } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 
 import { StorageError } from '../../device/errors';
+import type { Files } from '../../device/files';
 import type {
   DraftAttachment,
   IncomingFile,
@@ -13,6 +14,7 @@ import type { MailboxContext } from '../mailbox/mailboxContext';
 import { CancelledError, throwIfCancelled } from '../state/cancellation';
 import { CorruptRecordError, type VaultRecords } from '../vault/vault';
 import { deleteUnsentUploads } from './attachmentApi';
+import { copyChunks } from './copyChunks';
 import { UploadError } from './errors';
 import { getSafeFileName } from './fileNames';
 import {
@@ -59,6 +61,20 @@ function isQuotaError(error: unknown): boolean {
     error instanceof UploadError &&
     hasErrorCode(error.cause, 'upload_quota_exceeded')
   );
+}
+
+async function readPlainChunk(
+  files: Files,
+  { path, sizeBytes }: IncomingFile,
+  index: number,
+): Promise<Uint8Array> {
+  const offset = index * CHUNK_BYTES;
+  const length = Math.min(CHUNK_BYTES, sizeBytes - offset);
+  const chunk = await files.readRange(path, offset, length);
+  if (chunk.length !== length) {
+    throw new StorageError('io');
+  }
+  return chunk;
 }
 
 /** The sealed files of one mailbox's drafts, and their uploads. */
@@ -210,21 +226,19 @@ export class OutgoingFiles {
     plainFile: IncomingFile,
   ): Promise<DraftAttachment> {
     const { cryptography, files } = this.context.services;
-    const { path, sizeBytes } = plainFile;
+    const { sizeBytes } = plainFile;
     const file = await this.store.createFile({ fileId, sizeBytes });
     const hash = cryptography.createSha256();
     let firstChunk: Uint8Array | undefined;
-    for (let index = 0; index < file.chunkCount; index++) {
-      const offset = index * CHUNK_BYTES;
-      const length = Math.min(CHUNK_BYTES, sizeBytes - offset);
-      const chunk = await files.readRange(path, offset, length);
-      if (chunk.length !== length) {
-        throw new StorageError('io');
-      }
-      firstChunk ??= chunk;
-      hash.update(chunk);
-      await file.writeChunk(index, chunk);
-    }
+    await copyChunks(
+      file.chunkCount,
+      index => readPlainChunk(files, plainFile, index),
+      (index, chunk) => {
+        firstChunk ??= chunk;
+        hash.update(chunk);
+        return file.writeChunk(index, chunk);
+      },
+    );
     return {
       id: fileId,
       fileName: getSafeFileName(plainFile.fileName),

@@ -9,6 +9,7 @@ import type { MailboxContext } from '../mailbox/mailboxContext';
 import { throwIfCancelled } from '../state/cancellation';
 import { fetchReport } from './attachmentApi';
 import type { AttachmentCache } from './attachmentCache';
+import { copyChunks } from './copyChunks';
 import {
   getFileNameKey,
   getSafeFileName,
@@ -97,10 +98,14 @@ export class PlainFileWriter {
   ): Promise<PlainCopy> {
     const { files } = this.mailbox.context.services;
     await files.writeFile(destination.path, new Uint8Array());
-    for (let index = 0; index < file.chunkCount; index++) {
-      throwIfCancelled(signal);
-      await files.appendFile(destination.path, await file.readChunk(index));
-    }
+    await copyChunks(
+      file.chunkCount,
+      index => file.readChunk(index),
+      (_index, chunk) => {
+        throwIfCancelled(signal);
+        return files.appendFile(destination.path, chunk);
+      },
+    );
     // The system can purge the cache directory between two appends.
     if ((await files.getSize(destination.path)) !== file.sizeBytes) {
       throw new StorageError('io');
