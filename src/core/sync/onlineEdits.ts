@@ -4,7 +4,7 @@ import {
   messageSummarySchema,
   type SendRequest,
 } from '@siegelpost/contract';
-import { noop } from 'es-toolkit';
+import { chunk, noop } from 'es-toolkit';
 
 import { hasErrorCode } from '../api/errors';
 import type { MailApi } from '../api/mailApi';
@@ -12,6 +12,9 @@ import type { MailStore } from './mailStore';
 import type { MessageContents } from './messageContents';
 import { adjustUnreadCounts, createMessageChanges } from './messageIndex';
 import type { SyncLoop } from './syncLoop';
+
+/** Each commit rewrites stored rows and renders the list. */
+const DELETIONS_PER_COMMIT = 20;
 
 /**
  * The writes that need a connection. Each rejects only if the request fails:
@@ -61,9 +64,8 @@ export class OnlineEdits {
   async deleteMessages(messageIds: readonly string[]): Promise<void> {
     await this.replayPendingActions();
     try {
-      // One step for each message, so that an answer can leave in between.
-      for (const messageId of messageIds) {
-        await this.loop.runExclusive(() => this.deleteMessage(messageId));
+      for (const batch of chunk(messageIds, DELETIONS_PER_COMMIT)) {
+        await this.deleteBatch(batch);
       }
     } finally {
       this.loop.requestRun();
@@ -101,13 +103,29 @@ export class OnlineEdits {
     }
   }
 
+  private async deleteBatch(messageIds: readonly string[]): Promise<void> {
+    const deletedIds: string[] = [];
+    try {
+      // One step for each message, so that an answer can leave in between.
+      for (const messageId of messageIds) {
+        await this.loop.runExclusive(() => this.deleteMessage(messageId));
+        deletedIds.push(messageId);
+      }
+    } finally {
+      await this.removeRows(deletedIds);
+    }
+  }
+
   private async deleteMessage(messageId: string): Promise<void> {
     await this.api.deleteMessage(messageId).catch((error: unknown) => {
       if (!hasErrorCode(error, 'message_missing')) {
         throw error;
       }
     });
-    const changes = createMessageChanges([], [messageId]);
+  }
+
+  private async removeRows(messageIds: readonly string[]): Promise<void> {
+    const changes = createMessageChanges([], messageIds);
     await this.store
       .commit(({ checkpoint, messages }) => ({
         checkpoint: {

@@ -259,6 +259,16 @@ test('a permanent deletion first replays the pending move to Trash', async () =>
   expect(getRow(mailbox, id)).toBeUndefined();
 });
 
+test('a permanent deletion that fails halfway removes only the deleted rows', async () => {
+  const { actions, ids, mailbox, server } = await createInbox(3);
+  await actions.trashMessages(ids).then(flushPromises);
+  server.dropRequests(request => request.resourceId !== ids[0]);
+
+  await expect(mailbox.sync.onlineEdits.deleteMessages(ids)).rejects.toThrow();
+
+  expect(ids.filter(id => getRow(mailbox, id))).toEqual(ids.slice(1));
+});
+
 test('a move into a folder that is known to be deleted leaves a notice', async () => {
   const { folderId, lawyer, mailbox, moveAll } = await createInbox();
   lawyer.removeFolder(folderId);
