@@ -34,12 +34,13 @@ export function useSaveForOfflineAction(message: MessageAttachments): MenuItem {
     count: missingFiles.length,
     size: formatSize(sumBy(missingFiles, file => file.sizeBytes)),
   });
+  const subtitle = status === 'complete' ? savedText : remainingText;
 
   return {
     icon: 'cloud-download-outline',
     label: t('attachments.offline.save'),
-    subtitle: status === 'complete' ? savedText : remainingText,
-    isDisabled: status !== 'incomplete',
+    subtitle: status === 'unknown' ? undefined : subtitle,
+    isDisabled: status === 'saving' || status === 'complete',
     onPress: () => {
       dispatch(saveForOffline(accountId, messageId, attachments)).then(
         () => showToast({ text: savedText }),

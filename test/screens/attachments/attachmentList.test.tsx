@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { range } from 'es-toolkit';
+import { noop, range } from 'es-toolkit';
 
 import { MINUTE_MS, SECOND_MS } from '../../../src/constants/time';
+import { AttachmentCache } from '../../../src/core/attachments/attachmentCache';
 import { spendTimeInBackground } from '../../support/lockSteps';
 import { flushUpdates } from '../../support/renderApp';
 import { getButton, pressButton } from '../../support/screenSteps';
@@ -217,4 +218,16 @@ test('a shortened list in the confirm sheet still counts every unopened document
   expect(screen.getAllByText('Not opened')).toHaveLength(3);
   expect(screen.getByText('4 more documents')).toBeOnTheScreen();
   expect(screen.getByText('3 not opened')).toBeOnTheScreen();
+});
+
+test('"Save for offline" is offered before the state of the files is known', async () => {
+  const loadFileStates = jest
+    .spyOn(AttachmentCache.prototype, 'loadFileStates')
+    .mockReturnValue(new Promise(noop));
+  await openMessageWithFiles([JUDGMENT, MINUTES]);
+  loadFileStates.mockRestore();
+
+  await pressButton('Actions for all attachments');
+
+  expect(getButton('Save for offline')).toBeEnabled();
 });
