@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { BottomSpacer } from '../../components/BottomSpacer';
 import { Card } from '../../components/Card';
@@ -16,9 +17,20 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCompose } from '../../hooks/useCompose';
 import { useMailboxRefresh } from '../../hooks/useMailboxRefresh';
 import { usePaneLayout } from '../../hooks/usePaneLayout';
-import { FolderTree } from './FolderTree';
+import { FolderRow, type FolderRowProps } from './FolderRow';
+import { FolderTreeHeading } from './FolderTreeHeading';
 import { LastUpdated } from './LastUpdated';
+import { NewFolderRow } from './NewFolderRow';
 import { OpenReceiptsCard } from './OpenReceiptsCard';
+import { useFolderTree } from './useFolderTree';
+
+function renderRow({ item }: ListRenderItemInfo<FolderRowProps>): ReactElement {
+  return (
+    <View className="px-4">
+      <FolderRow {...item} />
+    </View>
+  );
+}
 
 export function FolderList(): ReactNode {
   const { t } = useTranslation();
@@ -26,6 +38,7 @@ export function FolderList(): ReactNode {
   const { composeNew } = useCompose();
   const { isRefreshing, startRefresh } = useMailboxRefresh();
   const isSinglePane = usePaneLayout() === 'single';
+  const tree = useFolderTree();
 
   return (
     <Screen
@@ -43,27 +56,37 @@ export function FolderList(): ReactNode {
       }
     >
       {isSinglePane && <SyncBanner />}
-      <ScrollView
-        refreshControl={
-          <RefreshControl refreshing={isRefreshing} onRefresh={startRefresh} />
+      <FlashList
+        data={tree.rows}
+        renderItem={renderRow}
+        keyExtractor={row => row.folder.id}
+        // A card that appears in the header must come into view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshing={isRefreshing}
+        onRefresh={startRefresh}
+        ListHeaderComponent={
+          <View className="gap-3 px-4 pt-4">
+            <OpenReceiptsCard />
+            <MailboxWarnings />
+            <FolderTreeHeading {...tree} />
+          </View>
         }
-      >
-        <View className="gap-3 px-4 pt-4">
-          <OpenReceiptsCard />
-          <MailboxWarnings />
-          <FolderTree />
-          <Card>
-            <ListRow
-              hasChevron
-              icon="account-search-outline"
-              title={t('directory.title')}
-              onPress={() => navigation.navigate('Directory')}
-            />
-          </Card>
-          <LastUpdated />
-        </View>
-        <BottomSpacer hasFloatingButton />
-      </ScrollView>
+        ListFooterComponent={
+          <View className="px-4">
+            {tree.isEditing && <NewFolderRow onPress={tree.promptNewFolder} />}
+            <Card className="my-3">
+              <ListRow
+                hasChevron
+                icon="account-search-outline"
+                title={t('directory.title')}
+                onPress={() => navigation.navigate('Directory')}
+              />
+            </Card>
+            <LastUpdated />
+            <BottomSpacer hasFloatingButton />
+          </View>
+        }
+      />
       <FloatingButton
         showsLabel
         icon="pencil-outline"

@@ -1,19 +1,34 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { CancelButton } from '../../components/sheets/CancelButton';
 import { SheetLayout } from '../../components/sheets/SheetLayout';
 import { useActiveAccount } from '../../hooks/useActiveAccount';
-import { FolderTree } from './FolderTree';
+import { FolderRow } from './FolderRow';
+import { FolderTreeHeading } from './FolderTreeHeading';
 import { LastUpdated } from './LastUpdated';
+import { NewFolderRow } from './NewFolderRow';
+import { useFolderTree } from './useFolderTree';
+
+/** A sheet is not virtualized; the other rows render in the background. */
+const FIRST_SCREEN_ROW_COUNT = 25;
 
 /** The whole folder tree, for which the rail has no room. */
 export function FolderSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const account = useActiveAccount();
+  const tree = useFolderTree(onClose);
+  const rowLimit = useDeferredValue(Infinity, FIRST_SCREEN_ROW_COUNT);
   return (
     <SheetLayout title={t('folders.allFolders')} text={account.displayName}>
-      <FolderTree onFolderOpened={onClose} />
+      <View>
+        <FolderTreeHeading {...tree} />
+        {tree.rows.slice(0, rowLimit).map(row => (
+          <FolderRow key={row.folder.id} {...row} />
+        ))}
+        {tree.isEditing && <NewFolderRow onPress={tree.promptNewFolder} />}
+      </View>
       <LastUpdated />
       <CancelButton label={t('common.close')} onPress={onClose} />
     </SheetLayout>
