@@ -76,6 +76,8 @@ export const messages: typeof english = {
   undo: 'Rückgängig',
   deletion: {
     offline: 'Zum endgültigen Löschen ist eine Verbindung nötig',
+    notInTrash:
+      'Das Löschen endete bei einer Nachricht, die auf dem Server nicht im Papierkorb liegt.',
     title_one: 'Nachricht endgültig löschen?',
     title_other: '{{count, number}} Nachrichten endgültig löschen?',
     text_one:

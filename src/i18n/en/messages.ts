@@ -74,6 +74,8 @@ export const messages = {
   undo: 'Undo',
   deletion: {
     offline: 'Deleting permanently requires a connection',
+    notInTrash:
+      'Deleting stopped at a message that is not in Trash on the server.',
     title_one: 'Delete this message permanently?',
     title_other: 'Delete {{count, number}} messages permanently?',
     text_one:

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSheets } from '../../../components/sheets/useSheets';
 import { showToast } from '../../../components/Toast';
+import { hasErrorCode } from '../../../core/api/errors';
 import { isOpenReceipt } from '../../../core/sync/messageIndex';
 import { useActiveAccount } from '../../../hooks/useActiveAccount';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -46,11 +47,19 @@ export function usePermanentDeletion(): DeletePermanently {
         confirmLabel: t('messages.deletion.confirm'),
         isDestructive: true,
       });
-      if (isConfirmed) {
-        const ids = messages.map(({ id }) => id);
+      if (!isConfirmed) {
+        return;
+      }
+      const ids = messages.map(({ id }) => id);
+      try {
         await dispatch(deleteMessages(accountId, ids));
         dispatch(messagesDeselected(ids));
         showToast({ text: t('messages.deletion.done', { count }) });
+      } catch (error) {
+        if (!hasErrorCode(error, 'not_in_trash')) {
+          throw error;
+        }
+        showToast({ text: t('messages.deletion.notInTrash'), isError: true });
       }
     },
     [accountId, askConfirmation, dispatch, isOffline, t],
