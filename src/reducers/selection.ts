@@ -19,7 +19,7 @@ interface SelectionState {
   /** Null outside multi-select mode. */
   checkedMessageIds: string[] | null;
   firstVisibleRowIndex: number;
-  /** Increases when the user asks for other rows, not when the rows change. */
+  /** Increases when the user picks a list or a filter, not when rows change. */
   listRevision: number;
   messageId: string | null;
   messageScrollOffset: number;
@@ -73,7 +73,9 @@ export const selectionSlice = createSlice({
     },
     searchChanged(state, { payload: query }: PayloadAction<string | null>) {
       state.searchQuery = query;
-      showListFromTop(state);
+      state.isListOpen = true;
+      // The list scrolls there when the results arrive.
+      state.firstVisibleRowIndex = 0;
     },
     messagesChecked(state, { payload: messageIds }: PayloadAction<string[]>) {
       state.checkedMessageIds = messageIds;

@@ -80,7 +80,7 @@ export function MessageListPane(): ReactNode {
       ) : (
         <>
           <View className="py-2">
-            {!list.spansFolders && (
+            {!list.spansFolders && searchQuery === null && (
               <FilterChips
                 label={t('messages.filters.label')}
                 options={MESSAGE_FILTERS.map(value => ({
@@ -92,7 +92,7 @@ export function MessageListPane(): ReactNode {
               />
             )}
           </View>
-          <MessageList list={list} checkedIds={checkedIds} />
+          <MessageList {...list} checkedIds={checkedIds} />
         </>
       )}
       {layout !== 'wide' && !checkedIds && searchQuery === null && (

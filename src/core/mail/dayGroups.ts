@@ -12,17 +12,26 @@ export interface DayPosition {
   isLastOfDay: boolean;
 }
 
+/** `Intl` is slow, and each render of a list asks three times for every row. */
+const daysByRow = new WeakMap<DatedRow, string>();
+
+function getDay(row: DatedRow): string {
+  const day = daysByRow.get(row) ?? getLegalDay(row.sentAt);
+  daysByRow.set(row, day);
+  return day;
+}
+
 /** Needs only adjacent rows, so a list is grouped as it scrolls into view. */
 export function getDayPosition(
   row: DatedRow,
   previousRow: DatedRow | undefined,
   nextRow: DatedRow | undefined,
 ): DayPosition {
-  const day = getLegalDay(row.sentAt);
+  const day = getDay(row);
   return {
     day,
-    isFirstOfDay: !previousRow || getLegalDay(previousRow.sentAt) !== day,
-    isLastOfDay: !nextRow || getLegalDay(nextRow.sentAt) !== day,
+    isFirstOfDay: !previousRow || getDay(previousRow) !== day,
+    isLastOfDay: !nextRow || getDay(nextRow) !== day,
   };
 }
 

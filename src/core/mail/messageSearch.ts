@@ -1,5 +1,5 @@
 import { foldText } from '@siegelpost/contract/search';
-import { chunk } from 'es-toolkit';
+import { chunk, compact } from 'es-toolkit';
 
 import type { Clock } from '../../device/clock';
 import type { MailMessage, MessageIndex } from '../../models/mail';
@@ -14,7 +14,14 @@ const MAX_TASK_DURATION_MS = 12;
 const QUERY_TERM = /\d+(?:\s*(?:\p{L}{1,3}|[./-])\s*\d+)*|\p{L}+/gu;
 
 /** Rows are immutable, so a key stays valid for as long as its row exists. */
-const searchKeys = new WeakMap<MailMessage, string>();
+export type SearchKeys = Map<MailMessage, string>;
+
+interface SearchOptions {
+  /** Filled by the search; pass the same map for each keystroke. */
+  keys: SearchKeys;
+  clock: Clock;
+  signal: AbortSignal;
+}
 
 /** File references are written both with and without spaces. */
 function removeWhitespace(text: string): string {
@@ -31,16 +38,16 @@ function createSearchKey(message: MailMessage): string {
   return removeWhitespace(foldText(fields.join('|')));
 }
 
-function matchesTerms(message: MailMessage, terms: string[]): boolean {
-  const key = searchKeys.get(message) ?? createSearchKey(message);
-  searchKeys.set(message, key);
-  return terms.every(term => key.includes(term));
+function getSearchKey(message: MailMessage, keys: SearchKeys): string {
+  const key = keys.get(message) ?? createSearchKey(message);
+  keys.set(message, key);
+  return key;
 }
 
-/** A query without letters or digits, such as "§" or "", is a single term. */
+/** A query without letters or digits, such as "§", is a single term. */
 function parseQuery(query: string): string[] {
   const text = foldText(query.trim());
-  return (text.match(QUERY_TERM) ?? [text]).map(removeWhitespace);
+  return compact(text.match(QUERY_TERM) ?? [text]).map(removeWhitespace);
 }
 
 /**
@@ -51,16 +58,18 @@ function parseQuery(query: string): string[] {
 export async function searchMessages(
   index: MessageIndex,
   query: string,
-  { clock, signal }: { clock: Clock; signal: AbortSignal },
+  { keys, clock, signal }: SearchOptions,
 ): Promise<MailMessage[]> {
   const terms = parseQuery(query);
+  const isMatch = (message: MailMessage): boolean =>
+    terms.every(term => getSearchKey(message, keys).includes(term));
   const batches = [...index.byFolderId.values()].flatMap(messages =>
     chunk(messages, BATCH_SIZE),
   );
   const matches: MailMessage[] = [];
   let taskStartTime = clock.getMonotonicTime();
   for (const batch of batches) {
-    matches.push(...batch.filter(message => matchesTerms(message, terms)));
+    matches.push(...batch.filter(isMatch));
     if (clock.getMonotonicTime() - taskStartTime > MAX_TASK_DURATION_MS) {
       await new Promise<void>(resolve => clock.startTimer(resolve, 0));
       throwIfCancelled(signal);

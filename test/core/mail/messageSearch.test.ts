@@ -32,7 +32,7 @@ function runSearch(
 ) {
   const changes = createMessageChanges(messages);
   const index = updateMessageIndex(EMPTY_MESSAGE_INDEX, changes);
-  return searchMessages(index, query, { clock, signal });
+  return searchMessages(index, query, { keys: new Map(), clock, signal });
 }
 
 test.each(['12 O 4711/26', '12o4711/26', ' 12  O4711 / 26 '])(

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import * as messageRow from '../../../src/containers/Messages/list/MessageRow';
 import { flushUpdates, renderUnlockedApp } from '../../support/renderApp';
 import {
+  enterText,
   getButton,
   getHeading,
   pressButton,
@@ -141,4 +142,43 @@ test('refuses to delete permanently offline', async () => {
   expect(
     screen.getByText('Deleting permanently requires a connection'),
   ).toBeOnTheScreen();
+});
+
+test('says why a message that another device restored is not deleted', async () => {
+  const fakes = createFakes();
+  const { lawyer } = fakes.server;
+  const { inbox, trash } = lawyer.folderIds;
+  const { id } = lawyer.addMessage({ subject: 'Urteil', folderId: trash });
+  await renderUnlockedApp(fakes);
+  await pressButton(/^Trash/);
+  lawyer.updateMessage(id, { folderId: inbox });
+
+  await runRowAction(/Urteil/, 'Delete');
+  await pressButton('Delete permanently');
+
+  expect(screen.getByText(/not in Trash on the server/)).toBeOnTheScreen();
+});
+
+test('"Undo" does not cover the Compose screen', async () => {
+  const fakes = createFakes();
+  fakes.server.lawyer.addMessage({ subject: 'Urteil' });
+  await renderInbox(fakes);
+  await runRowAction(/Urteil/, 'Trash');
+  expect(getButton('Undo')).toBeOnTheScreen();
+
+  await pressButton('Compose');
+
+  expect(queryButton('Undo')).toBeNull();
+});
+
+test('a keystroke that leaves the results as they are renders no row', async () => {
+  const fakes = createFakes();
+  fakes.server.lawyer.addMessage({ subject: 'Urteil' });
+  await renderInbox(fakes);
+  await pressButton('Search mailbox');
+  const renderRow = jest.spyOn(messageRow, 'MessageRow');
+
+  await enterText('Sender, subject or reference', 'urt');
+
+  expect(renderRow).not.toHaveBeenCalled();
 });

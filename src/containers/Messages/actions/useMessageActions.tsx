@@ -21,6 +21,7 @@ import {
   multiSelectEnded,
 } from '../../../reducers/selection';
 import type { MessageAction } from './ActionButton';
+import { getActionLabels } from './actionLabels';
 import { MoveSheet } from './MoveSheet';
 import { usePermanentDeletion } from './usePermanentDeletion';
 
@@ -47,6 +48,8 @@ export function useMessageActions(): GetMessageActions {
   );
 
   return useMemo(() => {
+    const labels = getActionLabels(t);
+
     async function undoMove(messages: Messages): Promise<void> {
       const moves = messages.map(({ id, folderId }) => ({
         messageId: id,
@@ -102,9 +105,7 @@ export function useMessageActions(): GetMessageActions {
     function getReadAction(messages: Messages): MessageAction {
       const read = messages.some(message => !message.read);
       return {
-        icon: read ? 'email-open-outline' : 'email-mark-as-unread',
-        label: t(`messages.actions.${read ? 'read' : 'unread'}`),
-        fullLabel: t(`messages.actions.${read ? 'markRead' : 'markUnread'}`),
+        ...(read ? labels.read : labels.unread),
         onPress: () => void markRead(messages, read).catch(showError),
       };
     }
@@ -114,15 +115,12 @@ export function useMessageActions(): GetMessageActions {
       const movable = messages.filter(each => each.folderId !== trashFolderId);
       if (messages.length > 0 && movable.length === 0) {
         return {
-          icon: 'delete-forever-outline',
-          label: t('messages.actions.delete'),
+          ...labels.delete,
           onPress: () => void deletePermanently(messages).catch(showError),
         };
       }
       return {
-        icon: 'trash-can-outline',
-        label: t('messages.actions.trash'),
-        fullLabel: t('messages.actions.moveToTrash'),
+        ...labels.trash,
         onPress: () => void moveToTrash(movable).catch(showError),
       };
     }
@@ -130,8 +128,7 @@ export function useMessageActions(): GetMessageActions {
     return messages => ({
       toggleRead: getReadAction(messages),
       move: {
-        icon: 'folder-move-outline',
-        label: t('messages.actions.move'),
+        ...labels.move,
         onPress: () => void moveToChosenFolder(messages).catch(showError),
       },
       trash: getTrashAction(messages),

@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { getLegalDay } from '@siegelpost/contract';
-import { type ReactNode, useCallback, useState } from 'react';
+import { memo, type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -15,19 +15,19 @@ import { useServerTime } from '../../../hooks/useServerTime';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { MailMessage } from '../../../models/mail';
 import { useMessageActions } from '../actions/useMessageActions';
+import { DeferredListItem } from './DeferredListItem';
 import { ListFooter } from './ListFooter';
 import { ListWarnings } from './ListWarnings';
-import { MessageListItem } from './MessageListItem';
 import type { ListedMessages } from './useListedMessages';
 import { useScrollRestoration } from './useScrollRestoration';
 
-/** A jump or a new search result renders all rows within it in one task. */
+/** About one row on each side, which keeps a change of all rows cheap. */
 const DRAW_DISTANCE = 150;
 /** Fast scrolling fills the pool, and every pooled row renders with new data. */
-const MAX_POOLED_ROW_COUNT = 6;
+const MAX_POOLED_ROW_COUNT = 20;
+const FIRST_SCREEN_ROW_COUNT = 50;
 
-interface MessageListProps {
-  list: ListedMessages;
+interface MessageListProps extends ListedMessages {
   /** Null outside multi-select mode. */
   checkedIds: ReadonlySet<string> | null;
 }
@@ -36,11 +36,18 @@ function getMessageId(message: MailMessage): string {
   return message.id;
 }
 
-export function MessageList({ list, checkedIds }: MessageListProps): ReactNode {
-  const { messages, spansFolders } = list;
+/** Memoized, so that typing in the search field does not render it. */
+export const MessageList = memo(function MessageList({
+  kind,
+  messages,
+  searchQuery,
+  spansFolders,
+  isComplete,
+  checkedIds,
+}: MessageListProps): ReactNode {
   const { t } = useTranslation();
   const getActions = useMessageActions();
-  const scrollProps = useScrollRestoration(messages.length);
+  const scrollProps = useScrollRestoration(messages.length, searchQuery);
   const { isRefreshing, startRefresh } = useMailboxRefresh();
   const today = getLegalDay(useServerTime());
   const isQueueBlocked = useQueueFailure() !== null;
@@ -48,6 +55,10 @@ export function MessageList({ list, checkedIds }: MessageListProps): ReactNode {
   const openMessageId = useAppSelector(state => state.selection.messageId);
   const folders = useActiveMail(mail => mail.folders);
   const [swipedId, setSwipedId] = useState<string | null>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  // The other rows follow once FlashList can estimate their height from these.
+  const initialRowCount =
+    (scrollProps.initialScrollIndex ?? 0) + FIRST_SCREEN_ROW_COUNT;
 
   const handleSwipedChange = useCallback((id: string, isSwiped: boolean) => {
     setSwipedId(previousId => {
@@ -57,43 +68,49 @@ export function MessageList({ list, checkedIds }: MessageListProps): ReactNode {
   }, []);
 
   const renderItem: ListRenderItem<MailMessage> = ({ item, index }) => (
-    <MessageListItem
-      {...getDayPosition(item, messages[index - 1], messages[index + 1])}
-      message={item}
-      today={today}
-      receiptStatus={getReceiptStatus(item, isQueueBlocked)}
-      folderName={
-        spansFolders ? findFolderName(folders, item.folderId, t) : undefined
-      }
-      isOpen={!isSinglePane && !checkedIds && item.id === openMessageId}
-      isChecked={checkedIds?.has(item.id)}
-      isSwiped={!checkedIds && item.id === swipedId}
-      getActions={getActions}
-      onSwipedChange={handleSwipedChange}
+    <DeferredListItem
+      index={index}
+      searchQuery={searchQuery}
+      startsAsSkeleton={isLoaded}
+      item={{
+        ...getDayPosition(item, messages[index - 1], messages[index + 1]),
+        message: item,
+        today,
+        receiptStatus: getReceiptStatus(item, isQueueBlocked),
+        folderName: spansFolders
+          ? findFolderName(folders, item.folderId, t)
+          : undefined,
+        isOpen: !isSinglePane && !checkedIds && item.id === openMessageId,
+        isChecked: checkedIds?.has(item.id),
+        isSwiped: !checkedIds && item.id === swipedId,
+        getActions,
+        onSwipedChange: handleSwipedChange,
+      }}
     />
   );
 
   return (
     <FlashList
       {...scrollProps}
-      data={messages}
+      data={isLoaded ? messages : messages.slice(0, initialRowCount)}
       renderItem={renderItem}
       keyExtractor={getMessageId}
       drawDistance={DRAW_DISTANCE}
       maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
       refreshing={isRefreshing}
       onRefresh={startRefresh}
+      onLoad={() => setIsLoaded(true)}
       onScroll={() => setSwipedId(null)}
       onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={ListWarnings}
       ListFooterComponent={
         <ListFooter
-          kind={list.kind}
+          kind={kind}
           isEmpty={messages.length === 0}
-          isComplete={list.isComplete}
+          isComplete={isComplete}
         />
       }
     />
   );
-}
+});

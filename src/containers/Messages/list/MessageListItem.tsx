@@ -9,7 +9,7 @@ import { DayHeading } from './DayHeading';
 import { MessageRow, type MessageRowState } from './MessageRow';
 import { SwipeableRow } from './SwipeableRow';
 
-interface MessageListItemProps extends MessageRowState, DayPosition {
+export interface MessageListItemProps extends MessageRowState, DayPosition {
   today: string;
   getActions: GetMessageActions;
   onSwipedChange: (messageId: string, isSwiped: boolean) => void;

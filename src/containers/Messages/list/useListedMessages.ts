@@ -18,6 +18,8 @@ export type ListKind =
 export interface ListedMessages {
   kind: ListKind;
   messages: readonly MailMessage[];
+  /** The query that `messages` match; it lags behind the search field. */
+  searchQuery?: string;
   spansFolders: boolean;
   /** False while rows can be missing because they are not loaded yet. */
   isComplete: boolean;
@@ -48,25 +50,30 @@ export function useListedMessages(): ListedMessages {
   const listType = useAppSelector(state => state.selection.list.type);
   const query = useAppSelector(state => state.selection.searchQuery?.trim());
   const folderMessages = useFolderMessages();
-  const matches = useMessageSearch(query);
+  const result = useMessageSearch(query);
   const openReceipts = useActiveMail(mail => mail.messages.openReceipts);
   const isComplete = useActiveMail(isMailboxComplete);
 
-  if (query !== undefined) {
+  if (result) {
     return {
-      kind: matches ? 'searchResults' : 'searching',
-      messages: matches ?? folderMessages.messages,
+      kind: 'searchResults',
+      messages: result.messages,
+      searchQuery: result.query,
       spansFolders: true,
       isComplete,
     };
   }
-  if (listType === 'openReceipts') {
-    return {
-      kind: listType,
-      messages: openReceipts,
-      spansFolders: true,
-      isComplete,
-    };
-  }
-  return folderMessages;
+  const list =
+    listType === 'openReceipts'
+      ? {
+          kind: listType,
+          messages: openReceipts,
+          spansFolders: true,
+          isComplete,
+        }
+      : folderMessages;
+  // Rows stay until the first result arrives, but an empty list would mislead.
+  return query !== undefined && list.messages.length === 0
+    ? { ...list, kind: 'searching' }
+    : list;
 }

@@ -1,41 +1,53 @@
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 
-import { searchMessages } from '../../../core/mail/messageSearch';
+import {
+  type SearchKeys,
+  searchMessages,
+} from '../../../core/mail/messageSearch';
 import { useActiveMail } from '../../../hooks/useActiveMail';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useServices } from '../../../hooks/useServices';
 import type { MailMessage } from '../../../models/mail';
 
+interface SearchResult {
+  query: string;
+  messages: MailMessage[];
+}
+
 /**
  * Returns the last finished result, so that rows stay while the user types.
- * Null without a `query`, and until the first search finishes.
+ * Null without `input`, and until the first search finishes.
  */
 export function useMessageSearch(
-  query: string | undefined,
-): MailMessage[] | null {
+  input: string | undefined,
+): SearchResult | null {
   const { clock } = useServices();
   const showError = useErrorToast();
-  // Keeps the search out of the task that handles the keystroke.
-  const deferredQuery = useDeferredValue(query ?? '');
+  // Keeps the search out of the task that handles the tap or the keystroke.
+  const query = useDeferredValue(input);
   const index = useActiveMail(mail =>
-    query === undefined ? null : mail.messages,
+    input === undefined ? null : mail.messages,
   );
-  const [matches, setMatches] = useState<MailMessage[] | null>(null);
-  if (!index && matches) {
-    setMatches(null);
+  const [result, setResult] = useState<SearchResult | null>(null);
+  const keysRef = useRef<SearchKeys>(new Map());
+  if (!index && result) {
+    setResult(null);
   }
 
   useEffect(() => {
-    if (!index) {
+    const keys = keysRef.current;
+    if (!index || query === undefined) {
+      keys.clear();
       return undefined;
     }
     const controller = new AbortController();
-    searchMessages(index, deferredQuery, {
+    searchMessages(index, query, {
+      keys,
       clock,
       signal: controller.signal,
-    }).then(setMatches, showError);
+    }).then(messages => setResult({ query, messages }), showError);
     return () => controller.abort();
-  }, [clock, deferredQuery, index, showError]);
+  }, [clock, index, query, showError]);
 
-  return matches;
+  return result;
 }

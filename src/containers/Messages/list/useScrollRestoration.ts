@@ -16,11 +16,15 @@ type ScrollProps = Partial<FlashListProps<MailMessage>> & {
  * List props that restore the scroll position when a layout change remounts
  * the list, and return to the top when the user asks for other rows.
  */
-export function useScrollRestoration(rowCount: number): ScrollProps {
+export function useScrollRestoration(
+  rowCount: number,
+  searchQuery: string | undefined,
+): ScrollProps {
   const dispatch = useAppDispatch();
   const listRef = useRef<FlashListRef<MailMessage>>(null);
   const revision = useAppSelector(state => state.selection.listRevision);
-  const previousRevisionRef = useRef(revision);
+  const requestKey = `${revision} ${searchQuery}`;
+  const previousRequestKeyRef = useRef(requestKey);
   const initialIndex = useInitialSelector(
     state => state.selection.firstVisibleRowIndex,
   );
@@ -30,11 +34,11 @@ export function useScrollRestoration(rowCount: number): ScrollProps {
   const lastIndex = Math.max(0, rowCount - 1);
 
   useEffect(() => {
-    if (previousRevisionRef.current !== revision) {
-      previousRevisionRef.current = revision;
-      listRef.current?.scrollToTop();
+    if (previousRequestKeyRef.current !== requestKey) {
+      previousRequestKeyRef.current = requestKey;
+      listRef.current?.scrollToTop({ animated: false });
     }
-  }, [revision]);
+  }, [requestKey]);
 
   return {
     ref: listRef,

@@ -1,0 +1,69 @@
+import type { Locator } from '@playwright/test';
+import { range } from 'es-toolkit';
+
+import { expect, test } from './support/test';
+
+/** The numbers in the subjects on screen, from top to bottom. */
+function listVisibleNumbers(rows: Locator): Promise<number[]> {
+  return rows.evaluateAll(elements =>
+    elements
+      .map(element => ({
+        top: element.getBoundingClientRect().top,
+        number: Number(/Akte (\d+)/.exec(element.ariaLabel ?? '')?.[1]),
+      }))
+      .filter(({ top }) => top > 150 && top < innerHeight)
+      .sort((a, b) => a.top - b.top)
+      .map(({ number }) => number),
+  );
+}
+
+test('a long list shows the right rows after a jump and after each search', async ({
+  page,
+  app,
+  mail,
+  court,
+  lawyer,
+}) => {
+  await court.sendManyMails(lawyer, 120, index => ({
+    subject: `${index % 2 === 0 ? 'Urteil' : 'Ladung'} Akte ${index}`,
+  }));
+  await app.start();
+  await mail.openFolder('Inbox');
+  await mail.getRow('Urteil Akte 118').hover();
+  const rows = mail.getButton(/ Akte \d+, /);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    expect((await listVisibleNumbers(rows)).slice(-4)).toEqual([3, 2, 1, 0]);
+  }).toPass();
+
+  await mail.getButton('Search mailbox').click();
+  await page.getByRole('searchbox').fill('akte 77');
+  await expect(rows).toHaveText([/Ladung Akte 77/]);
+
+  await page.getByRole('searchbox').fill('urteil');
+  await expect
+    .poll(async () => (await listVisibleNumbers(rows)).slice(0, 4))
+    .toEqual([118, 116, 114, 112]);
+});
+
+test('the last of many folders opens @tablet', async ({
+  page,
+  app,
+  mail,
+  lawyer,
+}) => {
+  for (const index of range(60)) {
+    await lawyer.createFolder(`Akte ${index}`);
+  }
+  await app.start();
+  await mail.getFolder('Akte 0').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 5_000);
+    await expect(mail.getButton('Directory')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await mail.openFolder('Akte 59');
+
+  await expect(mail.getHeading('No messages in this folder')).toBeVisible();
+});
