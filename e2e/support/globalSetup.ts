@@ -2,8 +2,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { build, mergeConfig } from 'vite';
-
 import { DevBackend } from '../../dev/backend/devBackend';
 import { loadTestKeys } from '../../dev/backend/testKeys';
 import { findChromium, MISSING_CHROMIUM_MESSAGE } from '../../dev/chromium';
@@ -14,6 +12,8 @@ import { createViteConfig } from '../../dev/vite/viteConfig';
 import { publishTestRun } from './testRun';
 
 async function buildPreview(outDir: string): Promise<void> {
+  // A static import lets tsx rewrite the helpers that Vite copies into the build.
+  const { build, mergeConfig } = await import('vite');
   await build(
     mergeConfig(createViteConfig('production'), {
       build: { outDir, emptyOutDir: true },
