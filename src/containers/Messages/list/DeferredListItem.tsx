@@ -61,6 +61,7 @@ export function DeferredListItem(props: DeferredListItemProps): ReactNode {
     <View
       // Without it, each change of opacity would move the native views.
       collapsable={false}
+      pointerEvents={isStale ? 'none' : 'auto'}
       className={isStale ? 'opacity-40' : 'opacity-100'}
     >
       {shownProps ? (
