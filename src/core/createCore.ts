@@ -45,7 +45,7 @@ function connectPlainCopies({ context, lock, plainCopies }: Core): void {
   let wasLocked = false;
   lock.subscribe(({ isLocked }) => {
     if (isLocked && !wasLocked) {
-      void plainCopies.removePreviews();
+      void plainCopies.removeAtLock();
     }
     wasLocked = isLocked;
   });

@@ -5,6 +5,8 @@ import type { PlainFile } from './files';
  * the last path segment as the name, and may read after the promise settles.
  */
 export interface Sharing {
+  /** An open dialog is part of the app's window, and covers the lock screen. */
+  dialogsCoverLock: boolean;
   /** Shows the share sheet; a cancel resolves. */
   shareFiles(files: PlainFile[]): Promise<void>;
   saveFile(file: PlainFile): Promise<'saved' | 'cancelled'>;

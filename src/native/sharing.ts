@@ -64,6 +64,7 @@ async function viewFile(file: PlainFile): Promise<'opened' | 'no_app'> {
 
 export function createSharing(): Sharing {
   return {
+    dialogsCoverLock: Platform.OS === 'ios',
     shareFiles,
     saveFile: file => runStorageOperation(() => saveFile(file)),
     viewFile: Platform.OS === 'android' ? viewFile : null,

@@ -40,6 +40,15 @@ test('shares several files as a list', async () => {
   });
 });
 
+test.each([
+  ['ios', true],
+  ['android', false],
+] as const)('on %s, dialogsCoverLock is %s', (platform, expected) => {
+  setPlatform(platform);
+
+  expect(createSharing().dialogsCoverLock).toBe(expected);
+});
+
 describe('saveFile', () => {
   test('saves a copy under the real name', async () => {
     expect(await createSharing().saveFile(file)).toBe('saved');

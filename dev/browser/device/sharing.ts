@@ -43,6 +43,7 @@ async function showAppChooser(
 }
 
 export const sharing: Sharing = {
+  dialogsCoverLock: false,
   shareFiles: plainFiles => showAppChooser('Share sheet', plainFiles),
 
   async saveFile(file) {

@@ -56,19 +56,27 @@ export class FileAccess {
     const { attachments } = this.mailbox;
     const messageFiles = sources.filter(source => source.type === 'message');
     const messageId = messageFiles[0]?.messageId;
-    const files = await this.writeCopies('share', signal, async writer => {
-      const copies: PlainFile[] = [];
-      for (const source of sources) {
-        copies.push(await writer.writeFile(source, getSourceFileName(source)));
-      }
-      if (messageId) {
-        // Recorded now: the system can end this app while the other one is open.
-        await attachments.recordExport(messageId).catch(noop);
-      }
-      return copies;
-    });
+    const prepared = await this.writeCopies(
+      'share',
+      signal,
+      async (writer, directory) => {
+        const copies: PlainFile[] = [];
+        for (const source of sources) {
+          copies.push(
+            await writer.writeFile(source, getSourceFileName(source)),
+          );
+        }
+        if (messageId) {
+          // Recorded now: the system can end this app while the other one is open.
+          await attachments.recordExport(messageId).catch(noop);
+        }
+        return { copies, directory };
+      },
+    );
     onPrepared();
-    const result = await this.openDialog(target, files);
+    const result = await this.plainCopies.runDialog(prepared.directory, () =>
+      this.openDialog(target, prepared.copies),
+    );
     if (messageId && (result === 'opened' || result === 'saved')) {
       const attachmentIds = messageFiles.map(file => file.attachment.id);
       await attachments.markOpened(messageId, attachmentIds).catch(noop);

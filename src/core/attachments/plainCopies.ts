@@ -15,7 +15,7 @@ export type CopyPurpose = (typeof PURPOSES)[number];
 
 type PlainCopyServices = Pick<
   Services,
-  'clock' | 'files' | 'pickers' | 'shareTarget'
+  'clock' | 'files' | 'pickers' | 'shareTarget' | 'sharing'
 >;
 
 /**
@@ -26,6 +26,7 @@ export class PlainCopies {
   /** Keeps a sweep from removing a directory that is created while it runs. */
   private readonly queue = new SerialQueue();
   private readonly systemCopies: SystemCopies;
+  private readonly dialogDirectories = new Set<string>();
   private launchFiles: Promise<IncomingBatch> | null = null;
 
   constructor(private readonly services: PlainCopyServices) {
@@ -86,8 +87,22 @@ export class PlainCopies {
     await this.systemCopies.sweep(MAX_COPY_AGE_MS).catch(noop);
   }
 
-  removePreviews(): Promise<void> {
-    return this.removeDirectory(this.getPath('preview'));
+  /** Runs the system dialog that offers the copies in `directory`. */
+  async runDialog<Result>(
+    directory: string,
+    openDialog: () => Promise<Result>,
+  ): Promise<Result> {
+    if (this.services.sharing.dialogsCoverLock) {
+      this.dialogDirectories.add(directory);
+    }
+    return openDialog().finally(() => this.dialogDirectories.delete(directory));
+  }
+
+  /** Removes previews, and what an open dialog could pass on without the PIN. */
+  async removeAtLock(): Promise<void> {
+    for (const path of [...this.dialogDirectories, this.getPath('preview')]) {
+      await this.removeDirectory(path);
+    }
   }
 
   async removeForAccount(accountId: string): Promise<void> {

@@ -74,6 +74,20 @@ describe('a shared copy', () => {
   });
 
   test.each([
+    ['goes at the lock if its open share sheet covers the lock', true, 0],
+    ['stays at the lock if its open share sheet is another app', false, 1],
+  ])('%s', async (_name, dialogsCoverLock, expectedCopyCount) => {
+    device.sharing.dialogsCoverLock = dialogsCoverLock;
+    device.sharing.shareFiles = () => new Promise(noop);
+    void shareFile();
+    await flushPromises();
+
+    await returnToAppAfter(6 * MINUTE_MS);
+
+    expect(listPlainPaths()).toHaveLength(expectedCopyCount);
+  });
+
+  test.each([
     ['an hour', HOUR_MS],
     ['a day', DAY_MS],
   ])('F6: is gone on return to the app %s later', async (_, durationMs) => {

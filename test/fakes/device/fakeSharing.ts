@@ -9,6 +9,7 @@ export class FakeSharing implements Sharing {
   readonly sharedFiles: ReceivedFile[] = [];
   readonly savedFiles: ReceivedFile[] = [];
   readonly viewedFiles: ReceivedFile[] = [];
+  dialogsCoverLock = true;
   isSaveCancelled = false;
   hasViewerApp = true;
 
