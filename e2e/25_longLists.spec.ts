@@ -3,6 +3,13 @@ import { range } from 'es-toolkit';
 
 import { expect, test } from './support/test';
 
+/** FlashList reports a row as visible only after this time. */
+const MIN_VIEW_TIME_MS = 250;
+
+function getMailFields(index: number) {
+  return { subject: `${index % 2 === 0 ? 'Urteil' : 'Ladung'} Akte ${index}` };
+}
+
 /** The numbers in the subjects on screen, from top to bottom. */
 function listVisibleNumbers(rows: Locator): Promise<number[]> {
   return rows.evaluateAll(elements =>
@@ -24,9 +31,7 @@ test('a long list shows the right rows after a jump and after each search', asyn
   court,
   lawyer,
 }) => {
-  await court.sendManyMails(lawyer, 120, index => ({
-    subject: `${index % 2 === 0 ? 'Urteil' : 'Ladung'} Akte ${index}`,
-  }));
+  await court.sendManyMails(lawyer, 120, getMailFields);
   await app.start();
   await mail.openFolder('Inbox');
   await mail.getRow('Urteil Akte 118').hover();
@@ -45,6 +50,29 @@ test('a long list shows the right rows after a jump and after each search', asyn
   await expect
     .poll(async () => (await listVisibleNumbers(rows)).slice(0, 4))
     .toEqual([118, 116, 114, 112]);
+});
+
+test('search results keep their scroll position when the layout changes', async ({
+  page,
+  app,
+  mail,
+  court,
+  lawyer,
+}) => {
+  await court.sendManyMails(lawyer, 60, getMailFields);
+  await app.start();
+  await mail.openFolder('Inbox');
+  await mail.getButton('Search mailbox').click();
+  await page.getByRole('searchbox').fill('urteil');
+  await mail.getRow('Ladung Akte 59').waitFor({ state: 'hidden' });
+  await mail.getRow('Urteil Akte 58').hover();
+  await page.mouse.wheel(0, 1_500);
+  await mail.openMessage('Urteil Akte 20');
+  await page.waitForTimeout(MIN_VIEW_TIME_MS);
+
+  await page.setViewportSize({ width: 1194, height: 834 });
+
+  await expect(mail.getButton(/Akte 20, .*selected$/)).toBeInViewport();
 });
 
 test('the last of many folders opens @tablet', async ({

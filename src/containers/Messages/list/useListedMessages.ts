@@ -56,8 +56,8 @@ export function useListedMessages(): ListedMessages {
 
   if (result) {
     return {
-      kind: 'searchResults',
-      messages: result.messages,
+      kind: result.messages ? 'searchResults' : 'searching',
+      messages: result.messages ?? NO_MESSAGES,
       searchQuery: result.query,
       spansFolders: true,
       isComplete,

@@ -11,7 +11,8 @@ import type { MailMessage } from '../../../models/mail';
 
 interface SearchResult {
   query: string;
-  messages: MailMessage[];
+  /** Null while a list that was mounted during a search waits for its rows. */
+  messages: MailMessage[] | null;
 }
 
 /**
@@ -28,7 +29,9 @@ export function useMessageSearch(
   const index = useActiveMail(mail =>
     input === undefined ? null : mail.messages,
   );
-  const [result, setResult] = useState<SearchResult | null>(null);
+  const [result, setResult] = useState<SearchResult | null>(
+    input === undefined ? null : { query: input, messages: null },
+  );
   const keysRef = useRef<SearchKeys>(new Map());
   if (!index && result) {
     setResult(null);
