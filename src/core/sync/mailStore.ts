@@ -1,3 +1,5 @@
+import type { Folder } from '@siegelpost/contract';
+
 import type { MessageIndex } from '../../models/mail';
 import type { ActionNotice, PendingAction } from '../../models/pendingAction';
 import { SerialQueue } from '../state/serialQueue';
@@ -93,6 +95,14 @@ export class MailStore extends SnapshotPublisher<StoredMail> {
         await this.cache.applyUpdate(transaction, getQueueRecords(queueUpdate));
         this.queue.applyUpdate(queueUpdate);
       }
+    });
+  }
+
+  /** Unlike `commit`, it does not wait until every row is loaded. */
+  saveFolders(update: (folders: readonly Folder[]) => Folder[]): Promise<void> {
+    return this.runTransaction(() => {
+      const folders = update(this.cache.checkpoint.folders);
+      return this.cache.applyUpdate({ checkpoint: { folders } });
     });
   }
 

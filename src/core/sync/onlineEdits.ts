@@ -139,11 +139,7 @@ export class OnlineEdits {
   private updateFolders(
     update: (folders: readonly Folder[]) => Folder[],
   ): Promise<void> {
-    return this.store
-      .commit(({ checkpoint }) => ({
-        checkpoint: { folders: update(checkpoint.folders) },
-      }))
-      .catch(noop);
+    return this.store.saveFolders(update).catch(noop);
   }
 
   /** The user decided on a view that includes the pending actions. */

@@ -1,8 +1,9 @@
 import { range } from 'es-toolkit';
 
 import { HOUR_MS, SECOND_MS } from '../../../src/constants/time';
+import { MailStore } from '../../../src/core/sync/mailStore';
 import { listIndexedMessages } from '../../../src/core/sync/messageIndex';
-import { createFakes } from '../../support/testContext';
+import { createFakes, createTestContext } from '../../support/testContext';
 import { openMailbox } from '../../support/testMailbox';
 import { flushPromises } from '../../support/waiting';
 import {
@@ -198,4 +199,24 @@ test('clearing the cache cancels a request in flight', async () => {
   await flushPromises();
 
   expect(listIndexedMessages(getMail(mailbox).messages).length).toBe(0);
+});
+
+test('folders saved before every row is loaded keep all stored rows', async () => {
+  const { fakes } = createArchive(300);
+  await startMailbox(fakes);
+  const openStore = async () => {
+    fakes.device.restartApp();
+    const { vault } = createTestContext(fakes.device, fakes.server.lawyer);
+    const store = new MailStore(vault);
+    await store.loadInitial();
+    return store;
+  };
+
+  await (await openStore()).saveFolders(folders => folders.slice(0, 1));
+
+  const store = await openStore();
+  await store.loadRemaining();
+  const { checkpoint, messages } = store.getSnapshot();
+  expect(checkpoint.folders).toHaveLength(1);
+  expect(listIndexedMessages(messages)).toHaveLength(300);
 });
