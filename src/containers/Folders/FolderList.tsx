@@ -13,6 +13,7 @@ import { MailboxWarnings } from '../../components/mail/MailboxWarnings';
 import { SyncBanner } from '../../components/mail/SyncBanner';
 import { MailboxSwitcher } from '../../components/MailboxSwitcher';
 import { Screen } from '../../components/Screen';
+import { MOUNT_WHOLE_SCREEN } from '../../constants/lists';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCompose } from '../../hooks/useCompose';
 import { useMailboxRefresh } from '../../hooks/useMailboxRefresh';
@@ -62,6 +63,7 @@ export function FolderList(): ReactNode {
         keyExtractor={row => row.folder.id}
         // A card that appears in the header must come into view.
         maintainVisibleContentPosition={{ disabled: true }}
+        overrideProps={MOUNT_WHOLE_SCREEN}
         refreshing={isRefreshing}
         onRefresh={startRefresh}
         ListHeaderComponent={

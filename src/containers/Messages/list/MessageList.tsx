@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { findFolderName } from '../../../components/mail/folderLabels';
+import { MOUNT_WHOLE_SCREEN } from '../../../constants/lists';
 import { getDayPosition } from '../../../core/mail/dayGroups';
 import { getReceiptStatus } from '../../../core/mail/receiptStatus';
 import { useActiveMail } from '../../../hooks/useActiveMail';
@@ -97,6 +98,7 @@ export const MessageList = memo(function MessageList({
       keyExtractor={getMessageId}
       drawDistance={DRAW_DISTANCE}
       maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
+      overrideProps={MOUNT_WHOLE_SCREEN}
       refreshing={isRefreshing}
       onRefresh={startRefresh}
       onLoad={() => setIsLoaded(true)}
