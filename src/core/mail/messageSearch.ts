@@ -50,31 +50,48 @@ function parseQuery(query: string): string[] {
   return compact(text.match(QUERY_TERM) ?? [text]).map(removeWhitespace);
 }
 
-/**
- * Finds the messages of all folders that contain every term of `query`, newest
- * first. Yields to the event loop between batches, and rejects with
- * `CancelledError` once `signal` aborts.
- */
-export async function searchMessages(
+/** Yields to the event loop, and rejects with `CancelledError` once aborted. */
+async function forEachBatch(
   index: MessageIndex,
-  query: string,
-  { keys, clock, signal }: SearchOptions,
-): Promise<MailMessage[]> {
-  const terms = parseQuery(query);
-  const isMatch = (message: MailMessage): boolean =>
-    terms.every(term => getSearchKey(message, keys).includes(term));
+  { clock, signal }: SearchOptions,
+  processBatch: (batch: MailMessage[]) => void,
+): Promise<void> {
   const batches = [...index.byFolderId.values()].flatMap(messages =>
     chunk(messages, BATCH_SIZE),
   );
-  const matches: MailMessage[] = [];
   let taskStartTime = clock.getMonotonicTime();
   for (const batch of batches) {
-    matches.push(...batch.filter(isMatch));
+    processBatch(batch);
     if (clock.getMonotonicTime() - taskStartTime > MAX_TASK_DURATION_MS) {
       await new Promise<void>(resolve => clock.startTimer(resolve, 0));
       throwIfCancelled(signal);
       taskStartTime = clock.getMonotonicTime();
     }
   }
+}
+
+/** Fills `options.keys`, which is most of the work of a first search. */
+export function prepareSearchKeys(
+  index: MessageIndex,
+  options: SearchOptions,
+): Promise<void> {
+  return forEachBatch(index, options, batch =>
+    batch.forEach(message => getSearchKey(message, options.keys)),
+  );
+}
+
+/** The messages of all folders that contain every term of `query`, newest first. */
+export async function searchMessages(
+  index: MessageIndex,
+  query: string,
+  options: SearchOptions,
+): Promise<MailMessage[]> {
+  const terms = parseQuery(query);
+  const isMatch = (message: MailMessage): boolean =>
+    terms.every(term => getSearchKey(message, options.keys).includes(term));
+  const matches: MailMessage[] = [];
+  await forEachBatch(index, options, batch =>
+    matches.push(...batch.filter(isMatch)),
+  );
   return matches.sort(compareNewestFirst);
 }

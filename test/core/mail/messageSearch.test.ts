@@ -1,6 +1,9 @@
 import { noop, range } from 'es-toolkit';
 
-import { searchMessages } from '../../../src/core/mail/messageSearch';
+import {
+  prepareSearchKeys,
+  searchMessages,
+} from '../../../src/core/mail/messageSearch';
 import { CancelledError } from '../../../src/core/state/cancellation';
 import {
   createMessageChanges,
@@ -110,4 +113,21 @@ test('stops when the signal aborts between two batches', async () => {
     signal: controller.signal,
   });
   await expect(search).rejects.toThrow(CancelledError);
+});
+
+test('prepares a key for every message', async () => {
+  const messages = [
+    createMessage({ folderId: 'a' }),
+    createMessage({ folderId: 'b' }),
+  ];
+  const index = updateMessageIndex(
+    EMPTY_MESSAGE_INDEX,
+    createMessageChanges(messages),
+  );
+  const keys = new Map();
+  const { signal } = new AbortController();
+
+  await prepareSearchKeys(index, { keys, clock: createSlowClock(), signal });
+
+  expect([...keys.keys()]).toEqual(messages);
 });

@@ -1,6 +1,7 @@
 import { useDeferredValue, useEffect, useRef, useState } from 'react';
 
 import {
+  prepareSearchKeys,
   type SearchKeys,
   searchMessages,
 } from '../../../core/mail/messageSearch';
@@ -44,11 +45,15 @@ export function useMessageSearch(
       return undefined;
     }
     const controller = new AbortController();
-    searchMessages(index, query, {
-      keys,
-      clock,
-      signal: controller.signal,
-    }).then(messages => setResult({ query, messages }), showError);
+    const options = { keys, clock, signal: controller.signal };
+    searchMessages(index, query, options)
+      .then(async messages => {
+        setResult({ query, messages });
+        if (query === '') {
+          await prepareSearchKeys(index, options);
+        }
+      })
+      .catch(showError);
     return () => controller.abort();
   }, [clock, index, query, showError]);
 
