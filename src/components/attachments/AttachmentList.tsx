@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import type { Attachment } from '@siegelpost/contract';
 import { xor } from 'es-toolkit';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -17,6 +17,7 @@ import {
 } from '../../models/attachments';
 import { selectOfflineStatus } from '../../reducers/attachments';
 import { CardSegment } from '../CardSegment';
+import { VirtualList } from '../VirtualList';
 import { AttachmentListHeading } from './AttachmentListHeading';
 import { AttachmentRow } from './AttachmentRow';
 import { FileSelectionBar } from './FileSelectionBar';
@@ -110,7 +111,7 @@ export function AttachmentList({
 
   return (
     <View className="flex-1">
-      <FlashList
+      <VirtualList
         {...scrollProps}
         data={documents}
         renderItem={renderRow}

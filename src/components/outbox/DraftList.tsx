@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { selectDrafts, selectOutbox } from '../../reducers/outbox';
 import { BottomSpacer } from '../BottomSpacer';
 import { CardSegment } from '../CardSegment';
 import { EmptyState } from '../EmptyState';
+import { VirtualList } from '../VirtualList';
 import { CorruptDraftNotice } from './CorruptDraftNotice';
 import { DraftRow } from './DraftRow';
 
@@ -22,7 +22,7 @@ export function DraftList(): ReactNode {
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={drafts}
       keyExtractor={item => item.draftId}
       // An edited draft moves to the top, where it must stay in view.

@@ -1,10 +1,11 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { clsx } from 'clsx';
-import { type ReactNode, useCallback, useDeferredValue } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
 
 import { CardSegment } from '../../components/CardSegment';
 import { Screen } from '../../components/Screen';
+import { VirtualList } from '../../components/VirtualList';
 import type { DraftAttachment } from '../../models/attachments';
 import { isEditable } from '../../models/outbox';
 import { AddFileButtons } from './AddFileButtons';
@@ -37,9 +38,7 @@ export function DraftEditor({ item }: { item: EditorItem }): ReactNode {
     item,
     scrollToTop,
   );
-  const { draftId } = item;
-  // Renaming all files renders every row again; deferred, that work can yield.
-  const attachments = useDeferredValue(item.attachments);
+  const { draftId, attachments } = item;
   const courtFindings = useCourtFindings(draftId, attachments);
   const canEdit = isEditable(item);
   const hasFiles = attachments.length > 0;
@@ -72,7 +71,7 @@ export function DraftEditor({ item }: { item: EditorItem }): ReactNode {
         />
       }
     >
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={attachments}
         keyExtractor={getAttachmentKey}

@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,7 +13,7 @@ import { MailboxWarnings } from '../../components/mail/MailboxWarnings';
 import { SyncBanner } from '../../components/mail/SyncBanner';
 import { MailboxSwitcher } from '../../components/MailboxSwitcher';
 import { Screen } from '../../components/Screen';
-import { MOUNT_WHOLE_SCREEN } from '../../constants/lists';
+import { VirtualList } from '../../components/VirtualList';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCompose } from '../../hooks/useCompose';
 import { useMailboxRefresh } from '../../hooks/useMailboxRefresh';
@@ -57,13 +57,12 @@ export function FolderList(): ReactNode {
       }
     >
       {isSinglePane && <SyncBanner />}
-      <FlashList
+      <VirtualList
         data={tree.rows}
         renderItem={renderRow}
         keyExtractor={row => row.folder.id}
         // A card that appears in the header must come into view.
         maintainVisibleContentPosition={{ disabled: true }}
-        overrideProps={MOUNT_WHOLE_SCREEN}
         refreshing={isRefreshing}
         onRefresh={startRefresh}
         ListHeaderComponent={

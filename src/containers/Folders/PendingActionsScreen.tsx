@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +14,7 @@ import { FAILURE_STYLES } from '../../components/mail/failureStyles';
 import { NoticeCard } from '../../components/mail/NoticeCard';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
+import { VirtualList } from '../../components/VirtualList';
 import { useActiveAccount } from '../../hooks/useActiveAccount';
 import { useActiveMail } from '../../hooks/useActiveMail';
 import { useMailboxRefresh } from '../../hooks/useMailboxRefresh';
@@ -97,7 +98,7 @@ export function PendingActionsScreen({
         )
       }
     >
-      <FlashList
+      <VirtualList
         data={rows}
         renderItem={renderRow}
         keyExtractor={row => row.id}

@@ -1,11 +1,11 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { getLegalDay } from '@siegelpost/contract';
 import { memo, type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { findFolderName } from '../../../components/mail/folderLabels';
-import { MOUNT_WHOLE_SCREEN } from '../../../constants/lists';
+import { VirtualList } from '../../../components/VirtualList';
 import { getDayPosition } from '../../../core/mail/dayGroups';
 import { getReceiptStatus } from '../../../core/mail/receiptStatus';
 import { useActiveMail } from '../../../hooks/useActiveMail';
@@ -91,14 +91,13 @@ export const MessageList = memo(function MessageList({
   );
 
   return (
-    <FlashList
+    <VirtualList
       {...scrollProps}
       data={isLoaded ? messages : messages.slice(0, initialRowCount)}
       renderItem={renderItem}
       keyExtractor={getMessageId}
       drawDistance={DRAW_DISTANCE}
       maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
-      overrideProps={MOUNT_WHOLE_SCREEN}
       refreshing={isRefreshing}
       onRefresh={startRefresh}
       onLoad={() => setIsLoaded(true)}
