@@ -14,6 +14,10 @@ export function isDiskFullError(error: unknown): boolean {
   return error instanceof StorageError && error.kind === 'disk_full';
 }
 
+export function getStorageFailure(error: unknown): 'disk_full' | 'storage' {
+  return isDiskFullError(error) ? 'disk_full' : 'storage';
+}
+
 /**
  * `key_lost` is permanent: the system discarded the key of the item.
  * `unavailable` is temporary, for example while the device is locked.

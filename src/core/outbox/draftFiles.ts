@@ -1,5 +1,6 @@
 import { chunk, differenceBy, noop } from 'es-toolkit';
 
+import { getStorageFailure } from '../../device/errors';
 import type { DraftAttachment, IncomingFile } from '../../models/attachments';
 import type { AttachResult, NameConflict } from '../../models/outbox';
 import type { MailboxSession } from '../api/mailboxSession';
@@ -17,7 +18,6 @@ import {
 import { repairCourtFileNames } from './courtFileNames';
 import { isValidFileName } from './draftValidation';
 import type { OutboxStore } from './outboxStore';
-import { getStorageFailure } from './sendErrors';
 
 /** Bounds how often the list is rewritten while many files are attached. */
 const FILES_PER_WRITE = 50;

@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 
+import { getStorageFailure } from '../../device/errors';
 import {
   isEditable,
   type OutboxItem,
@@ -14,7 +15,6 @@ import {
   readOutbox,
   type StoredItem,
 } from './outboxRecords';
-import { getStorageFailure } from './sendErrors';
 
 export const INITIAL_OUTBOX_STATE: OutboxState = {
   items: new Map(),

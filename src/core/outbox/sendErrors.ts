@@ -1,5 +1,5 @@
-import { isDiskFullError, StorageError } from '../../device/errors';
-import type { Draft, SendError, StorageFailure } from '../../models/outbox';
+import { getStorageFailure, StorageError } from '../../device/errors';
+import type { Draft, SendError } from '../../models/outbox';
 import {
   ApiError,
   AuthenticationError,
@@ -23,10 +23,6 @@ export class NotSentError extends Error {
   constructor(readonly reason: SendError) {
     super(`The message was not sent: type=${reason.type}`);
   }
-}
-
-export function getStorageFailure(error: unknown): StorageFailure {
-  return isDiskFullError(error) ? 'disk_full' : 'storage';
 }
 
 /**

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '../../constants/time';
-import { isDiskFullError, StorageError } from '../../device/errors';
+import { getStorageFailure, StorageError } from '../../device/errors';
 import type { SyncFailure } from '../../models/mail';
 import { ApiError, AuthenticationError, isOfflineError } from '../api/errors';
 
@@ -13,7 +13,7 @@ export function getSyncFailure(error: unknown): SyncFailure {
     return 'authentication';
   }
   if (error instanceof StorageError) {
-    return isDiskFullError(error) ? 'disk_full' : 'storage';
+    return getStorageFailure(error);
   }
   return 'server';
 }
