@@ -62,15 +62,37 @@ export function getSafeFileName(fileName: string): string {
   return joinFileName(stem.replace(/^\./, '_') || FALLBACK_STEM, extension);
 }
 
-/** Appends `_2`, `_3`, … to the stem, which courts accept, until the name is free. */
-export function getUniqueFileName(
-  fileName: string,
-  takenKeys: ReadonlySet<string>,
-): string {
-  const { stem, extension } = splitFileName(fileName);
-  let candidate = fileName;
-  for (let counter = 2; takenKeys.has(getFileNameKey(candidate)); counter++) {
-    candidate = joinFileName(stem, `_${counter}${extension}`);
+/** Names that are in use, compared by `getFileNameKey`. */
+export class FileNameSet {
+  private readonly keys: Set<string>;
+  /** By name key. Resuming from it keeps numbering many equal names linear. */
+  private readonly lastCounters = new Map<string, number>();
+
+  constructor(fileNames: readonly string[] = []) {
+    this.keys = new Set(fileNames.map(getFileNameKey));
   }
-  return candidate;
+
+  has(fileName: string): boolean {
+    return this.keys.has(getFileNameKey(fileName));
+  }
+
+  add(fileName: string): void {
+    this.keys.add(getFileNameKey(fileName));
+  }
+
+  /** Appends `_2`, `_3`, … to the stem, which courts accept, until the name is free. */
+  getUniqueName(fileName: string): string {
+    if (!this.has(fileName)) {
+      return fileName;
+    }
+    const key = getFileNameKey(fileName);
+    const { stem, extension } = splitFileName(fileName);
+    for (let counter = this.lastCounters.get(key) ?? 2; ; counter++) {
+      const candidate = joinFileName(stem, `_${counter}${extension}`);
+      if (!this.has(candidate)) {
+        this.lastCounters.set(key, counter);
+        return candidate;
+      }
+    }
+  }
 }

@@ -10,11 +10,7 @@ import { throwIfCancelled } from '../state/cancellation';
 import { fetchReport } from './attachmentApi';
 import type { AttachmentCache } from './attachmentCache';
 import { copyChunks } from './copyChunks';
-import {
-  getFileNameKey,
-  getSafeFileName,
-  getUniqueFileName,
-} from './fileNames';
+import { FileNameSet, getSafeFileName } from './fileNames';
 import { addMissingExtension, PDF_MIME_TYPE } from './fileTypes';
 import type { OutgoingFiles } from './outgoingFiles';
 import type { SealedFile } from './sealedFile';
@@ -32,7 +28,7 @@ export interface MailboxFiles {
 
 /** Decrypts files into one directory of `PlainCopies`, under safe and distinct names. */
 export class PlainFileWriter {
-  private readonly takenNameKeys = new Set<string>();
+  private readonly takenNames = new FileNameSet();
 
   constructor(
     private readonly mailbox: MailboxFiles,
@@ -42,7 +38,7 @@ export class PlainFileWriter {
 
   async writeFile(source: FileSource, fileName: string): Promise<PlainCopy> {
     const file = await this.writeSource(source, fileName);
-    this.takenNameKeys.add(getFileNameKey(file.fileName));
+    this.takenNames.add(file.fileName);
     return file;
   }
 
@@ -117,7 +113,7 @@ export class PlainFileWriter {
     const safeName = getSafeFileName(
       addMissingExtension({ fileName: requestedName, mimeType }),
     );
-    const fileName = getUniqueFileName(safeName, this.takenNameKeys);
+    const fileName = this.takenNames.getUniqueName(safeName);
     return { path: `${this.directory}/${fileName}`, fileName, mimeType };
   }
 }

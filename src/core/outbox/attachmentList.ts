@@ -2,7 +2,7 @@ import type { SendLimits } from '@siegelpost/contract';
 
 import type { DraftAttachment, IncomingFile } from '../../models/attachments';
 import type { NameConflict, RejectedFile } from '../../models/outbox';
-import { getFileNameKey, getUniqueFileName } from '../attachments/fileNames';
+import { FileNameSet, getFileNameKey } from '../attachments/fileNames';
 import {
   getSignatureExtension,
   pairSignatures,
@@ -64,7 +64,7 @@ export function appendAttachments(
   addedFiles: Attachments,
 ): { attachments: DraftAttachment[]; conflicts: NameConflict[] } {
   const existingByName = indexByName(existingFiles);
-  const takenKeys = new Set(existingByName.keys());
+  const takenNames = new FileNameSet(existingFiles.map(file => file.fileName));
   const attachments = [...existingFiles];
   const conflicts: NameConflict[] = [];
 
@@ -74,8 +74,8 @@ export function appendAttachments(
       const { id: addedId, fileName } = file;
       conflicts.push({ fileName, existingId: existing.id, addedId });
     }
-    const uniqueName = getUniqueFileName(preferredName, takenKeys);
-    takenKeys.add(getFileNameKey(uniqueName));
+    const uniqueName = takenNames.getUniqueName(preferredName);
+    takenNames.add(uniqueName);
     attachments.push({ ...file, fileName: uniqueName });
     return uniqueName;
   };

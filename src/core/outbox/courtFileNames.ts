@@ -2,11 +2,7 @@ import { MAX_ATTACHMENTS } from '@siegelpost/contract';
 import { deburr, trim } from 'es-toolkit';
 
 import type { DraftAttachment } from '../../models/attachments';
-import {
-  getFileNameKey,
-  getUniqueFileName,
-  splitFileName,
-} from '../attachments/fileNames';
+import { FileNameSet, splitFileName } from '../attachments/fileNames';
 import { addMissingExtension } from '../attachments/fileTypes';
 import { isSignatureFileName, pairSignatures } from '../attachments/signatures';
 import { getSignatureName, renameAttachments } from './attachmentList';
@@ -33,8 +29,8 @@ export interface NameFinding {
 
 interface NameCheck {
   issuesById: Map<string, NameIssue>;
-  /** The keys of the valid names, which a repair leaves as they are. */
-  takenKeys: Set<string>;
+  /** The valid names, which a repair leaves as they are. */
+  takenNames: FileNameSet;
 }
 
 function getMaxLength(fileName: string): number {
@@ -45,26 +41,22 @@ function getMaxLength(fileName: string): number {
 
 function checkNames(attachments: readonly DraftAttachment[]): NameCheck {
   const issuesById = new Map<string, NameIssue>();
-  const takenKeys = new Set<string>();
+  const takenNames = new FileNameSet();
   for (const { id, fileName } of attachments) {
-    const key = getFileNameKey(fileName);
     if (!VALID_STEM.test(splitFileName(fileName).stem)) {
       issuesById.set(id, 'characters');
     } else if (fileName.length > getMaxLength(fileName)) {
       issuesById.set(id, 'length');
-    } else if (takenKeys.has(key)) {
+    } else if (takenNames.has(fileName)) {
       issuesById.set(id, 'duplicate');
     } else {
-      takenKeys.add(key);
+      takenNames.add(fileName);
     }
   }
-  return { issuesById, takenKeys };
+  return { issuesById, takenNames };
 }
 
-function repairName(
-  file: DraftAttachment,
-  takenKeys: ReadonlySet<string>,
-): string {
+function repairName(file: DraftAttachment, takenNames: FileNameSet): string {
   const fileName = addMissingExtension(file).trim().normalize('NFC');
   const { stem, extension } = splitFileName(fileName);
   const latinStem = stem.replace(TEXT_WITHOUT_UMLAUTS, deburr);
@@ -75,8 +67,8 @@ function repairName(
 
   const maxLength = getMaxLength(fileName);
   const repairedName = truncateName(maxLength);
-  return takenKeys.has(getFileNameKey(repairedName))
-    ? getUniqueFileName(truncateName(maxLength - MAX_COUNTER_LENGTH), takenKeys)
+  return takenNames.has(repairedName)
+    ? takenNames.getUniqueName(truncateName(maxLength - MAX_COUNTER_LENGTH))
     : repairedName;
 }
 
@@ -84,14 +76,14 @@ function repairName(
 export function findInvalidNames(
   attachments: readonly DraftAttachment[],
 ): NameFinding | null {
-  const { issuesById, takenKeys } = checkNames(attachments);
+  const { issuesById, takenNames } = checkNames(attachments);
   const documentsFirst = pairSignatures(attachments).flatMap(
     ({ file, signatures }) => [file, ...signatures],
   );
   for (const file of documentsFirst) {
     const issue = issuesById.get(file.id);
     if (issue) {
-      const repairedName = repairName(file, takenKeys);
+      const repairedName = repairName(file, takenNames);
       return { fileCount: issuesById.size, issue, repairedName };
     }
   }
@@ -102,11 +94,11 @@ export function findInvalidNames(
 export function repairCourtFileNames(
   attachments: readonly DraftAttachment[],
 ): DraftAttachment[] {
-  const { issuesById, takenKeys } = checkNames(attachments);
+  const { issuesById, takenNames } = checkNames(attachments);
   const namesById = new Map<string, string>();
   const repairFile = (file: DraftAttachment): string => {
-    const repairedName = repairName(file, takenKeys);
-    takenKeys.add(getFileNameKey(repairedName));
+    const repairedName = repairName(file, takenNames);
+    takenNames.add(repairedName);
     namesById.set(file.id, repairedName);
     return repairedName;
   };

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import {
+  FileNameSet,
   getSafeFileName,
-  getUniqueFileName,
 } from '../../../src/core/attachments/fileNames';
 
 describe('getSafeFileName', () => {
@@ -59,20 +59,32 @@ describe('getSafeFileName', () => {
   });
 });
 
-describe('getUniqueFileName', () => {
+describe('getUniqueName', () => {
   test.each([
     ['Anlage.pdf', [], 'Anlage.pdf'],
     ['ANLAGE.pdf', ['anlage.pdf'], 'ANLAGE_2.pdf'],
     ['Anlage.pdf', ['anlage.pdf', 'anlage_2.pdf'], 'Anlage_3.pdf'],
     ['Anlage.pdf.p7s', ['anlage.pdf.p7s'], 'Anlage_2.pdf.p7s'],
-  ])('turns %s beside %j into %s', (fileName, takenKeys, expected) => {
-    expect(getUniqueFileName(fileName, new Set(takenKeys))).toBe(expected);
+  ])('turns %s beside %j into %s', (fileName, takenNames, expected) => {
+    expect(new FileNameSet(takenNames).getUniqueName(fileName)).toBe(expected);
+  });
+
+  test('numbers 1,000 equal names with a few lookups each', () => {
+    const takenNames = new FileNameSet();
+    const lookUpName = jest.spyOn(takenNames, 'has');
+
+    for (let count = 1; count < 1_000; count++) {
+      takenNames.add(takenNames.getUniqueName('image.jpg'));
+    }
+
+    expect(takenNames.getUniqueName('image.jpg')).toBe('image_1000.jpg');
+    expect(lookUpName.mock.calls.length).toBeLessThan(3_000);
   });
 
   test('stays within 255 bytes', () => {
     const fileName = `${'a'.repeat(251)}.pdf`;
 
-    expect(getUniqueFileName(fileName, new Set([fileName]))).toBe(
+    expect(new FileNameSet([fileName]).getUniqueName(fileName)).toBe(
       `${'a'.repeat(249)}_2.pdf`,
     );
   });
