@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
-import { hideToast, showToast } from '../components/Toast';
+import { showToast } from '../components/Toast';
 import { createRecipient } from '../core/outbox/drafts';
 import type { MailMessage } from '../models/mail';
 import type { DraftTemplate } from '../models/outbox';
@@ -32,11 +32,8 @@ export function useCompose(): ComposeActions {
   const templates = useReplyTemplates();
 
   return useMemo(() => {
-    const openDraft = (draftId: string): void => {
-      // A toast would cover the buttons that add files.
-      hideToast();
+    const openDraft = (draftId: string): void =>
       navigation.navigate('Compose', { draftId });
-    };
     const openTemplate = (template: DraftTemplate): void =>
       openDraft(dispatch(createDraft(accountId, template)));
 

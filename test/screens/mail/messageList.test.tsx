@@ -171,6 +171,20 @@ test('"Undo" does not cover the Compose screen', async () => {
   expect(queryButton('Undo')).toBeNull();
 });
 
+test('"Undo" does not cover a Compose screen that a shared file opens', async () => {
+  const fakes = createFakes();
+  fakes.server.lawyer.addMessage({ subject: 'Urteil' });
+  await renderInbox(fakes);
+  await runRowAction(/Urteil/, 'Trash');
+  await flushUpdates(() =>
+    fakes.device.shareTarget.receiveFiles([{ fileName: 'Vollmacht.pdf' }]),
+  );
+
+  await pressButton('New message');
+
+  expect(queryButton('Undo')).toBeNull();
+});
+
 test('a keystroke that leaves the results as they are renders no row', async () => {
   const fakes = createFakes();
   fakes.server.lawyer.addMessage({ subject: 'Urteil' });
