@@ -32,6 +32,8 @@ export interface MailState {
   /** Folders that may have rows which are not in `messages` yet. */
   incompleteFolderIds: readonly string[];
   pendingActions: readonly PendingAction[];
+  /** The receipt answers among `pendingActions`. */
+  pendingAnswers: readonly PendingAction[];
   notices: readonly ActionNotice[];
   /** Why the last replay of `pendingActions[0]` failed. */
   actionFailure: SyncFailure | null;

@@ -72,8 +72,9 @@ export const discardAction = createMailboxThunk(({ sync }, actionId: string) =>
   sync.actions.discardAction(actionId),
 );
 
-export const dismissNotice = createMailboxThunk(({ sync }, noticeId: string) =>
-  sync.actions.dismissNotice(noticeId),
+export const dismissNotices = createMailboxThunk(
+  ({ sync }, noticeIds: readonly string[]) =>
+    sync.actions.dismissNotices(noticeIds),
 );
 
 export const deleteMessages = createMailboxThunk(

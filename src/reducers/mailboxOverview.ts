@@ -2,7 +2,6 @@ import { sumBy } from 'es-toolkit';
 
 import { getCertificateStatus } from '../core/accounts/certificateStatus';
 import type { Account } from '../models/account';
-import { isAnswer } from '../models/pendingAction';
 import { selectAccounts, selectActiveAccount } from './accounts';
 import { selectIsOffline, selectSession } from './connection';
 import { selectQueueFailure, selectMail } from './mail';
@@ -85,15 +84,14 @@ export function selectUnsentWork(
   state: RootState,
   accounts: readonly Account[],
 ): UnsentWork {
-  const actions = accounts.flatMap(
-    ({ id }) => selectMail(state, id).pendingActions,
-  );
-  const answers = actions.filter(isAnswer).length;
+  const mailStates = accounts.map(({ id }) => selectMail(state, id));
+  const actions = sumBy(mailStates, mail => mail.pendingActions.length);
+  const answers = sumBy(mailStates, mail => mail.pendingAnswers.length);
   const messages = sumBy(accounts, ({ id }) => selectUnsentCount(state, id));
   return {
     answers,
     messages,
     drafts: sumBy(accounts, ({ id }) => selectDraftCount(state, id)) - messages,
-    changes: actions.length - answers,
+    changes: actions - answers,
   };
 }

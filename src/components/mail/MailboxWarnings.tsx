@@ -7,7 +7,6 @@ import { useActiveMail } from '../../hooks/useActiveMail';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useQueueFailure } from '../../hooks/useQueueFailure';
 import { useAppDispatch } from '../../hooks/useStore';
-import { isAnswer } from '../../models/pendingAction';
 import { listOpened } from '../../reducers/selection';
 import { Callout } from '../Callout';
 import { CertificateCallout } from '../mailboxes/CertificateCallout';
@@ -26,9 +25,7 @@ export function MailboxWarnings(): ReactNode {
   const account = useActiveAccount();
   const queueFailure = useQueueFailure();
   const notices = useActiveMail(mail => mail.notices);
-  const answerCount = useActiveMail(
-    mail => mail.pendingActions.filter(isAnswer).length,
-  );
+  const answerCount = useActiveMail(mail => mail.pendingAnswers.length);
   const draftsFolderId = useActiveMail(
     mail => mail.folders.find(({ type }) => type === 'drafts')?.id ?? null,
   );

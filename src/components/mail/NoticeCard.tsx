@@ -9,7 +9,7 @@ import { useFormats } from '../../hooks/useFormats';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { MailMessage } from '../../models/mail';
 import type { ActionNotice } from '../../models/pendingAction';
-import { dismissNotice } from '../../reducers/mail';
+import { dismissNotices } from '../../reducers/mail';
 import { listOpened, messageOpened } from '../../reducers/selection';
 import { Callout } from '../Callout';
 import { getNoticeTexts } from './noticeTexts';
@@ -43,7 +43,7 @@ export function NoticeCard({ notice }: { notice: ActionNotice }): ReactNode {
   };
 
   const handleDismiss = (): void => {
-    dispatch(dismissNotice(account.id, notice.id)).catch(showError);
+    dispatch(dismissNotices(account.id, [notice.id])).catch(showError);
   };
 
   return (

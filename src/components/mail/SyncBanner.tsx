@@ -9,21 +9,20 @@ import { useActiveMail } from '../../hooks/useActiveMail';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useQueueFailure } from '../../hooks/useQueueFailure';
-import { isAnswer, type PendingAction } from '../../models/pendingAction';
 import { Icon } from '../../styles/Icon';
 import { Text } from '../../styles/Text';
 import { TONES } from '../../styles/tones';
 import { FAILURE_STYLES } from './failureStyles';
 
 function getQueueSummary(
-  actions: readonly PendingAction[],
+  actionCount: number,
+  answerCount: number,
   t: TFunction,
 ): string {
-  if (actions.length === 0) {
+  if (actionCount === 0) {
     return t('queue.showingSavedMail');
   }
-  const answerCount = actions.filter(isAnswer).length;
-  const otherCount = actions.length - answerCount;
+  const otherCount = actionCount - answerCount;
   if (answerCount === 0) {
     return t('queue.actionsWaiting', { count: otherCount });
   }
@@ -38,7 +37,8 @@ export function SyncBanner(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const failure = useQueueFailure();
-  const actions = useActiveMail(mail => mail.pendingActions);
+  const actionCount = useActiveMail(mail => mail.pendingActions.length);
+  const answerCount = useActiveMail(mail => mail.pendingAnswers.length);
   const title = failure && t(`queue.failures.${failure}.title`);
   useAnnouncement(useIsFocused() ? title : null);
   if (!failure) {
@@ -46,7 +46,7 @@ export function SyncBanner(): ReactNode {
   }
   const { tone, icon } = FAILURE_STYLES[failure];
   const { background, color } = TONES[tone];
-  const summary = getQueueSummary(actions, t);
+  const summary = getQueueSummary(actionCount, answerCount, t);
   return (
     <Pressable
       role="button"

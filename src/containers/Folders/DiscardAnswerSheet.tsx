@@ -19,7 +19,7 @@ export function DiscardAnswerSheet({
 }: DiscardAnswerSheetProps): ReactNode {
   const { t } = useTranslation();
   const queuedAnswer = useActiveMail(mail =>
-    mail.pendingActions.find(({ id }) => id === answer.id),
+    mail.pendingAnswers.find(({ id }) => id === answer.id),
   );
   const [isClosing, setIsClosing] = useState(false);
 

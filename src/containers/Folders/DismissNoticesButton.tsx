@@ -7,7 +7,7 @@ import { useActiveAccount } from '../../hooks/useActiveAccount';
 import { useActiveMail } from '../../hooks/useActiveMail';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useAppDispatch } from '../../hooks/useStore';
-import { dismissNotice } from '../../reducers/mail';
+import { dismissNotices } from '../../reducers/mail';
 
 /** Hidden while there is a critical notice: those are dismissed one by one. */
 export function DismissNoticesButton(): ReactNode {
@@ -18,9 +18,8 @@ export function DismissNoticesButton(): ReactNode {
   const notices = useActiveMail(mail => mail.notices);
 
   const handlePress = (): void => {
-    Promise.all(
-      notices.map(({ id }) => dispatch(dismissNotice(account.id, id))),
-    ).catch(showError);
+    const noticeIds = notices.map(({ id }) => id);
+    dispatch(dismissNotices(account.id, noticeIds)).catch(showError);
   };
 
   if (notices.length < 2 || notices.some(isCriticalNotice)) {

@@ -20,11 +20,19 @@ interface PendingRecord {
   bucketId?: number;
 }
 
+type QueueRecord = PendingRecord | ActionNotice;
+
+type QueueEntry = [id: string, record: QueueRecord | null];
+
 /** New records by action id; null deletes the record. */
 export type QueueUpdate = ReadonlyMap<
   string,
   PendingRecord | RefusalNotice | null
 >;
+
+function getSequenceNumber(record: QueueRecord | null): number {
+  return record?.type === 'pending' ? record.action.sequenceNumber : 0;
+}
 
 export function getQueueRecords(update: QueueUpdate): VaultRecords {
   return Object.fromEntries(
@@ -39,7 +47,8 @@ export function getQueueRecords(update: QueueUpdate): VaultRecords {
 export class ActionQueue {
   actions: readonly PendingAction[] = [];
   notices: readonly ActionNotice[] = [];
-  private readonly records = new Map<string, PendingRecord | ActionNotice>();
+  /** In sequence order: a `Map` appends new keys and keeps replaced ones in place. */
+  private readonly records = new Map<string, QueueRecord>();
 
   constructor(private readonly vault: Vault) {}
 
@@ -48,51 +57,43 @@ export class ActionQueue {
     const records = await this.vault.readMany<PendingRecord | RefusalNotice>(
       keys,
     );
-    for (const [key, record] of zip(keys, records)) {
+    const entries = zip(keys, records).map(([key, record]): QueueEntry => {
       const id = key.slice(KEY_PREFIX.length);
-      if (record instanceof CorruptRecordError) {
-        this.records.set(id, { type: 'corrupt', id });
-      } else if (record) {
-        this.records.set(id, record);
-      }
-    }
-    this.rebuildLists();
+      const isCorrupt = record instanceof CorruptRecordError;
+      return [id, isCorrupt ? { type: 'corrupt', id } : record];
+    });
+    this.setRecords(
+      sortBy(entries, [([, record]) => getSequenceNumber(record)]),
+    );
   }
 
   getBucketIds(): Set<number> {
     return new Set(
-      this.getPendingRecords().flatMap(record => record.bucketId ?? []),
+      [...this.records.values()]
+        .filter(record => record.type === 'pending')
+        .flatMap(record => record.bucketId ?? []),
     );
   }
 
   /** Call after `getQueueRecords(update)` is written. */
   applyUpdate(update: QueueUpdate): void {
-    if (update.size === 0) {
-      return;
+    if (update.size > 0) {
+      this.setRecords(update);
     }
-    for (const [id, record] of update) {
+  }
+
+  private setRecords(entries: Iterable<QueueEntry>): void {
+    for (const [id, record] of entries) {
       if (record) {
         this.records.set(id, record);
       } else {
         this.records.delete(id);
       }
     }
-    this.rebuildLists();
-  }
-
-  private getPendingRecords(): PendingRecord[] {
-    return [...this.records.values()].filter(
-      record => record.type === 'pending',
-    );
-  }
-
-  private rebuildLists(): void {
-    this.actions = sortBy(
-      this.getPendingRecords().map(record => record.action),
-      ['sequenceNumber'],
-    );
-    this.notices = [...this.records.values()].filter(
-      record => record.type !== 'pending',
-    );
+    const records = [...this.records.values()];
+    this.actions = records
+      .filter(record => record.type === 'pending')
+      .map(record => record.action);
+    this.notices = records.filter(record => record.type !== 'pending');
   }
 }

@@ -9,7 +9,6 @@ import {
 } from '../../models/pendingAction';
 import type { MailboxContext } from '../mailbox/mailboxContext';
 import { applyAction } from './actionCommands';
-import { applyPendingActions } from './applyPendingActions';
 import type { MailStore, StoredMail } from './mailStore';
 import { isOpenReceipt } from './messageIndex';
 import { listReceiptDays } from './receiptDays';
@@ -121,13 +120,13 @@ export class MailActions {
   discardAction(actionId: string): Promise<void> {
     return this.loop.interrupt(async () => {
       if (this.store.getSnapshot().actions.some(({ id }) => id === actionId)) {
-        await this.store.deleteQueueRecord(actionId);
+        await this.store.deleteQueueRecords([actionId]);
       }
     });
   }
 
-  dismissNotice(noticeId: string): Promise<void> {
-    return this.store.deleteQueueRecord(noticeId);
+  dismissNotices(noticeIds: readonly string[]): Promise<void> {
+    return this.store.deleteQueueRecords(noticeIds);
   }
 
   private async enqueueActions(intents: ActionIntent[]): Promise<void> {
@@ -138,9 +137,8 @@ export class MailActions {
   /** Runs inside the transaction, so that a double tap cannot answer twice. */
   private createActions(
     intents: ActionIntent[],
-    { checkpoint: { folders }, messages, actions }: StoredMail,
+    { view, actions }: StoredMail,
   ): PendingAction[] {
-    const view = applyPendingActions({ folders, messages }, actions);
     const now = this.context.serverClock.getTime();
     const firstSequenceNumber = (actions.at(-1)?.sequenceNumber ?? 0) + 1;
 
@@ -149,7 +147,7 @@ export class MailActions {
       if (isAnswer(intent)) {
         validateAnswer(intent, message, now);
       }
-      if (!message || isRedundant(intent, message, folders)) {
+      if (!message || isRedundant(intent, message, view.folders)) {
         return [];
       }
       return {

@@ -19,7 +19,7 @@ const KEY_PREFIX = 'cache/mail/';
 const CHECKPOINT_KEY = `${KEY_PREFIX}checkpoint`;
 const MANIFEST_KEY = `${KEY_PREFIX}manifest`;
 const INITIAL_BUCKET_COUNT = 4;
-const BUCKETS_PER_BATCH = 10;
+const MIN_BUCKETS_PER_BATCH = 10;
 
 /** How far the cache has followed the backend. */
 export interface Checkpoint {
@@ -96,7 +96,9 @@ export class MailCache {
         bucket.hasOpenReceipt ||
         requiredBucketIds.has(bucket.id),
     );
-    this.unloadedBatches = chunk(laterBuckets, BUCKETS_PER_BATCH);
+    // Each batch applies the whole queue again, so batches grow with the queue.
+    const batchSize = Math.max(MIN_BUCKETS_PER_BATCH, requiredBucketIds.size);
+    this.unloadedBatches = chunk(laterBuckets, batchSize);
     await this.loadBuckets(initialBuckets);
   }
 

@@ -6,6 +6,7 @@ import { SerialQueue } from '../state/serialQueue';
 import { SnapshotPublisher } from '../state/snapshotPublisher';
 import type { Vault } from '../vault/vault';
 import { ActionQueue, getQueueRecords, type QueueUpdate } from './actionQueue';
+import { applyPendingActions, type MailView } from './applyPendingActions';
 import { type CacheUpdate, type Checkpoint, MailCache } from './mailCache';
 
 export interface StoredMail {
@@ -14,19 +15,28 @@ export interface StoredMail {
   isFullyLoaded: boolean;
   actions: readonly PendingAction[];
   notices: readonly ActionNotice[];
+  /** `checkpoint.folders` and `messages`, with `actions` applied. */
+  view: MailView;
 }
 
 interface MailTransaction extends CacheUpdate {
   queue?: QueueUpdate;
 }
 
-function getStoredMail(cache: MailCache, queue: ActionQueue): StoredMail {
+function getStoredMail(
+  cache: MailCache,
+  { actions, notices }: ActionQueue,
+  previousView?: MailView,
+): StoredMail {
+  const { checkpoint, messages } = cache;
+  const source = { folders: checkpoint.folders, messages, actions };
   return {
-    checkpoint: cache.checkpoint,
-    messages: cache.messages,
+    checkpoint,
+    messages,
     isFullyLoaded: cache.isFullyLoaded(),
-    actions: queue.actions,
-    notices: queue.notices,
+    actions,
+    notices,
+    view: applyPendingActions(source, previousView),
   };
 }
 
@@ -77,9 +87,10 @@ export class MailStore extends SnapshotPublisher<StoredMail> {
     );
   }
 
-  /** Deletes a pending action or a notice. */
-  deleteQueueRecord(id: string): Promise<void> {
-    return this.runTransaction(() => this.writeQueue(new Map([[id, null]])));
+  /** Deletes pending actions or notices. */
+  deleteQueueRecords(ids: readonly string[]): Promise<void> {
+    const update = new Map(ids.map(id => [id, null]));
+    return this.runTransaction(() => this.writeQueue(update));
   }
 
   /** `getTransaction` returns null to write nothing. */
@@ -126,7 +137,8 @@ export class MailStore extends SnapshotPublisher<StoredMail> {
   private runTransaction(task: () => Promise<void>): Promise<void> {
     return this.transactions.run(async () => {
       await task();
-      this.publish(getStoredMail(this.cache, this.queue));
+      const { view } = this.getSnapshot();
+      this.publish(getStoredMail(this.cache, this.queue, view));
     });
   }
 }

@@ -2,9 +2,9 @@ import { isEqual, noop } from 'es-toolkit';
 
 import type { Unsubscribe } from '../../device/subscription';
 import type { MailState } from '../../models/mail';
+import { isAnswer } from '../../models/pendingAction';
 import type { MailboxContext } from '../mailbox/mailboxContext';
 import { SnapshotPublisher } from '../state/snapshotPublisher';
-import { applyPendingActions } from './applyPendingActions';
 import { MailActions } from './mailActions';
 import { getFirstPageCursors } from './mailCache';
 import { MailStore, type StoredMail } from './mailStore';
@@ -19,6 +19,7 @@ export const INITIAL_MAIL_STATE: MailState = {
   messages: EMPTY_MESSAGE_INDEX,
   incompleteFolderIds: [],
   pendingActions: [],
+  pendingAnswers: [],
   notices: [],
   actionFailure: null,
   syncFailure: null,
@@ -118,12 +119,8 @@ export class MailSync extends SnapshotPublisher<MailState> {
   }
 
   private publishStoredMail(stored: StoredMail): void {
-    const { checkpoint, messages, actions, notices } = stored;
+    const { view, actions, notices } = stored;
     const previous = this.getSnapshot();
-    const view = applyPendingActions(
-      { folders: checkpoint.folders, messages },
-      actions,
-    );
     this.publish({
       ...this.getSyncStatus(),
       isLoaded: true,
@@ -134,6 +131,10 @@ export class MailSync extends SnapshotPublisher<MailState> {
         getIncompleteFolderIds(stored),
       ),
       pendingActions: actions,
+      pendingAnswers: keepIfEqual(
+        previous.pendingAnswers,
+        actions.filter(isAnswer),
+      ),
       notices,
     });
   }

@@ -1,4 +1,3 @@
-import type { Folder } from '@siegelpost/contract';
 import { groupBy } from 'es-toolkit';
 
 import type { MailMessage, MessageIndex } from '../../models/mail';
@@ -79,35 +78,4 @@ export function updateMessageIndex(
     compareOldestFirst,
   );
   return { byId: index.byId.applyChanges(changes), byFolderId, openReceipts };
-}
-
-/** The folders with the unread counts that they have after `changes`. */
-export function adjustUnreadCounts(
-  folders: readonly Folder[],
-  index: MessageIndex,
-  changes: MessageChanges,
-): readonly Folder[] {
-  const deltas = new Map<string, number>();
-  const addDelta = (row: MailMessage | null, delta: number): void => {
-    if (row && !row.read) {
-      deltas.set(row.folderId, (deltas.get(row.folderId) ?? 0) + delta);
-    }
-  };
-  for (const [id, newRow] of changes) {
-    // Without the old row the delta is unknown; the next changes correct it.
-    const oldRow = index.byId.get(id);
-    if (oldRow) {
-      addDelta(oldRow, -1);
-      addDelta(newRow, 1);
-    }
-  }
-  if (deltas.size === 0) {
-    return folders;
-  }
-  return folders.map(folder => {
-    const delta = deltas.get(folder.id);
-    return delta
-      ? { ...folder, unreadCount: Math.max(0, folder.unreadCount + delta) }
-      : folder;
-  });
 }

@@ -10,8 +10,9 @@ import { hasErrorCode } from '../api/errors';
 import type { MailApi } from '../api/mailApi';
 import type { MailStore } from './mailStore';
 import type { MessageContents } from './messageContents';
-import { adjustUnreadCounts, createMessageChanges } from './messageIndex';
+import { createMessageChanges } from './messageIndex';
 import type { SyncLoop } from './syncLoop';
+import { adjustUnreadCounts } from './unreadCounts';
 
 /** Each commit rewrites stored rows and renders the list. */
 const DELETIONS_PER_COMMIT = 20;

@@ -13,8 +13,8 @@ import {
 import { ApiError, hasErrorCode } from '../api/errors';
 import { throwIfCancelled } from '../state/cancellation';
 import { getActionRequest } from './actionCommands';
-import { adjustUnreadCounts } from './messageIndex';
 import type { StepContext } from './syncSteps';
+import { adjustUnreadCounts } from './unreadCounts';
 
 /**
  * Each commit applies the whole remaining queue to the mailbox. Spacing them by

@@ -217,7 +217,7 @@ test('an action on a deleted message is dropped with a notice until dismissed', 
     { errorCode: 'message_missing', message: null },
   ]);
 
-  await actions.dismissNotice(notices[0]!.id);
+  await actions.dismissNotices([notices[0]!.id]);
   expect(getMail(mailbox)).toMatchObject({ notices: [], pendingActions: [] });
 });
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 
 import { flushUpdates, renderUnlockedApp } from '../../support/renderApp';
 import {
@@ -95,4 +96,23 @@ test('refuses to edit folders offline', async () => {
   expect(
     screen.getByText('Changing folders requires a connection'),
   ).toBeOnTheScreen();
+});
+
+test('"Dismiss all" deletes every notice in one write', async () => {
+  const fakes = createFakes();
+  const { lawyer } = fakes.server;
+  const ids = range(3).map(() => lawyer.addMessage().id);
+  await renderUnlockedApp(fakes);
+  await pressButton(/^Inbox/);
+  await pressButton('Select messages');
+  await pressButton('Select all');
+  ids.forEach(id => lawyer.removeMessage(id));
+  await pressButton('Move to Trash');
+  await pressButton('3 actions were not carried out');
+  const removeRows = jest.spyOn(fakes.device.keyValueStore, 'removeMany');
+
+  await pressButton('Dismiss all');
+
+  expect(screen.getByText('Nothing is waiting')).toBeOnTheScreen();
+  expect(removeRows).toHaveBeenCalledTimes(1);
 });

@@ -9,7 +9,6 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormats } from '../../../hooks/useFormats';
 import { useQueueFailure } from '../../../hooks/useQueueFailure';
 import type { MailMessage } from '../../../models/mail';
-import { isAnswer } from '../../../models/pendingAction';
 import { Icon } from '../../../styles/Icon';
 import { Text } from '../../../styles/Text';
 import { TONES } from '../../../styles/tones';
@@ -24,10 +23,8 @@ interface ReceiptAnswerProps {
 function useDeliveryText(message: MailMessage): string {
   const { t } = useTranslation();
   const failure = useQueueFailure();
-  const answer = useActiveMail(({ pendingActions }) =>
-    pendingActions.find(
-      action => action.messageId === message.id && isAnswer(action),
-    ),
+  const answer = useActiveMail(mail =>
+    mail.pendingAnswers.find(({ messageId }) => messageId === message.id),
   );
   const sender = message.senderName;
   if (!message.isAnswerPending) {
