@@ -75,6 +75,63 @@ test('search results keep their scroll position when the layout changes', async 
   await expect(mail.getButton(/Akte 20, .*selected$/)).toBeInViewport();
 });
 
+test('rotating a tablet after a jump keeps the same rows in view', async ({
+  page,
+  app,
+  mail,
+  court,
+  lawyer,
+}) => {
+  // Rows of two heights, so that the estimate for the skipped rows changes.
+  await court.sendManyMails(lawyer, 120, index => ({
+    ...getMailFields(index),
+    requestAck: index < 60,
+  }));
+  await page.setViewportSize({ width: 1194, height: 834 });
+  await app.start();
+  await mail.getRow('Urteil Akte 118').hover();
+  const rows = mail.getButton(/ Akte \d+, /);
+  await mail.getButton(/^60 receipts/).waitFor();
+  await page.mouse.wheel(0, 6_000);
+  await mail.getRow('Urteil Akte 118').waitFor({ state: 'hidden' });
+  await page.waitForTimeout(2 * MIN_VIEW_TIME_MS);
+  const [firstNumber] = await listVisibleNumbers(rows);
+
+  await page.setViewportSize({ width: 820, height: 1180 });
+
+  await mail.getButton(/^All folders/).waitFor();
+  await page.waitForTimeout(MIN_VIEW_TIME_MS);
+  await expect
+    .poll(async () => (await listVisibleNumbers(rows))[0])
+    .toBe(firstNumber);
+});
+
+test('rows as tall as with large text keep their position when the layout changes', async ({
+  page,
+  app,
+  mail,
+  court,
+  lawyer,
+}) => {
+  await court.sendManyMails(lawyer, 120, getMailFields);
+  await app.start();
+  await page.addStyleTag({
+    content: '[aria-label*=" Akte "] { min-height: 300px !important }',
+  });
+  await mail.getButton('Inbox, 120 unread').click();
+  await mail.getRow('Urteil Akte 118').hover();
+  const rows = mail.getButton(/ Akte \d+, /);
+  await page.mouse.wheel(0, 12_000);
+  await mail.getRow('Urteil Akte 78').waitFor();
+  await page.waitForTimeout(2 * MIN_VIEW_TIME_MS);
+
+  await page.setViewportSize({ width: 1194, height: 834 });
+
+  await mail.getHeading('No message selected').waitFor();
+  await page.waitForTimeout(2 * MIN_VIEW_TIME_MS);
+  await expect.poll(() => listVisibleNumbers(rows)).toContain(78);
+});
+
 test('the last of many folders opens @tablet', async ({
   page,
   app,

@@ -19,13 +19,12 @@ export function CardSegment({
   return (
     <View
       className={clsx(
-        'overflow-hidden bg-surface',
-        isFirst && 'rounded-t-2xl',
+        'overflow-hidden border-line bg-surface',
+        isFirst ? 'rounded-t-2xl' : 'border-t',
         isLast && 'rounded-b-2xl',
         className,
       )}
     >
-      {!isFirst && <View className="h-px bg-line" />}
       {children}
     </View>
   );

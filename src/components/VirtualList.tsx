@@ -3,8 +3,16 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { type ReactNode, type Ref, useLayoutEffect, useRef } from 'react';
+import {
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import { View, type ViewProps } from 'react-native';
+
+import { useResizeAnchor } from './useResizeAnchor';
 
 /** By default the first screen is mounted two rows per layout pass. */
 const OVERRIDE_PROPS = { initialDrawBatchSize: 20 };
@@ -30,14 +38,20 @@ function Cell({ index: _index, onLayout, ...props }: CellProps): ReactNode {
  * `data` must not be a deferred value: FlashList applies it while rendering,
  * and an interrupted render leaves its cells out of step with the old data.
  */
-export function VirtualList<Item>(
-  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
-): ReactNode {
+export function VirtualList<Item>({
+  ref,
+  ...props
+}: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactNode {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const scrollHandlers = useResizeAnchor(listRef, props);
+  useImperativeHandle(ref, () => listRef.current as FlashListRef<Item>);
   return (
     <FlashList
+      ref={listRef}
       CellRendererComponent={Cell}
       overrideProps={OVERRIDE_PROPS}
       {...props}
+      {...scrollHandlers}
     />
   );
 }

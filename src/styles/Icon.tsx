@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { ColorToken } from './colors';
 import { useTheme } from './ThemeProvider';
@@ -16,7 +16,11 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({ name, size = 24, color = 'ink' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 24,
+  color = 'ink',
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <MaterialDesignIcons
@@ -26,4 +30,4 @@ export function Icon({ name, size = 24, color = 'ink' }: IconProps): ReactNode {
       color={colors[color]}
     />
   );
-}
+});

@@ -1,14 +1,11 @@
 import { useLayoutState } from '@shopify/flash-list';
-import {
-  type ReactNode,
-  useDeferredValue,
-  useLayoutEffect,
-  useState,
-} from 'react';
+import { isEqual } from 'es-toolkit';
+import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { SkeletonRow } from '../../../components/ListSkeleton';
 import { MessageListItem, type MessageListItemProps } from './MessageListItem';
+import type { RenderQueue } from './renderQueue';
 
 /** Scrolling recycles a cell by about one screen of rows; more is a jump. */
 const MAX_SCROLL_STEP = 50;
@@ -19,17 +16,18 @@ interface DeferredListItemProps {
   searchQuery: string | undefined;
   /** False while the list renders its first screen. */
   startsAsSkeleton: boolean;
+  renderQueue: RenderQueue;
   item: MessageListItemProps;
 }
 
-function replacesAllRows(
+function shouldDefer(
   previous: DeferredListItemProps,
   next: DeferredListItemProps,
 ): boolean {
-  return (
+  const replacesAllRows =
     previous.searchQuery !== next.searchQuery ||
-    Math.abs(previous.index - next.index) > MAX_SCROLL_STEP
-  );
+    Math.abs(previous.index - next.index) > MAX_SCROLL_STEP;
+  return replacesAllRows && !isEqual(previous.item, next.item);
 }
 
 /**
@@ -37,15 +35,26 @@ function replacesAllRows(
  * background, where input can interrupt them; all other updates are immediate.
  */
 export function DeferredListItem(props: DeferredListItemProps): ReactNode {
-  const initialProps = props.startsAsSkeleton ? null : props;
-  const deferredProps = useDeferredValue(props, initialProps);
-  const [shownProps, setShownProps] = useState(initialProps);
+  const [dequeuedProps, setDequeuedProps] = useState(
+    props.startsAsSkeleton ? null : props,
+  );
+  const [shownProps, setShownProps] = useState(dequeuedProps);
   const isReady =
-    deferredProps === props ||
-    (shownProps !== null && !replacesAllRows(shownProps, props));
+    dequeuedProps === props ||
+    (shownProps !== null && !shouldDefer(shownProps, props));
   if (isReady && shownProps !== props) {
     setShownProps(props);
   }
+
+  useEffect(() => {
+    if (isReady) {
+      return undefined;
+    }
+    return props.renderQueue.addRequest({
+      rowIndex: props.index,
+      renderRow: () => setDequeuedProps(props),
+    });
+  }, [isReady, props]);
 
   // The list measures the new content before it is painted.
   const [wasReady, setWasReady] = useLayoutState(isReady);
@@ -56,19 +65,15 @@ export function DeferredListItem(props: DeferredListItemProps): ReactNode {
     }
   }, [isReady, setWasReady, wasReady]);
 
-  const isStale = shownProps?.item.message.id !== props.item.message.id;
+  if (!shownProps) {
+    return <SkeletonRow index={props.index} className="mx-4 h-24 bg-surface" />;
+  }
+  const isStale = shownProps.item.message.id !== props.item.message.id;
   return (
-    <View
-      // Without it, each change of opacity would move the native views.
-      collapsable={false}
-      pointerEvents={isStale ? 'none' : 'auto'}
-      className={isStale ? 'opacity-40' : 'opacity-100'}
-    >
-      {shownProps ? (
-        <MessageListItem {...shownProps.item} />
-      ) : (
-        <SkeletonRow index={props.index} className="mx-4 h-24 bg-surface" />
-      )}
-    </View>
+    <>
+      <MessageListItem {...shownProps.item} />
+      {/* Dims the row, and takes the taps that would open the wrong message. */}
+      {isStale && <View className="absolute inset-0 bg-canvas opacity-60" />}
+    </>
   );
 }

@@ -19,6 +19,8 @@ import { useMessageActions } from '../actions/useMessageActions';
 import { DeferredListItem } from './DeferredListItem';
 import { ListFooter } from './ListFooter';
 import { ListWarnings } from './ListWarnings';
+import { RenderQueue } from './renderQueue';
+import { useInitialRows } from './useInitialRows';
 import type { ListedMessages } from './useListedMessages';
 import { useScrollRestoration } from './useScrollRestoration';
 
@@ -26,7 +28,6 @@ import { useScrollRestoration } from './useScrollRestoration';
 const DRAW_DISTANCE = 150;
 /** Fast scrolling fills the pool, and every pooled row renders with new data. */
 const MAX_POOLED_ROW_COUNT = 20;
-const FIRST_SCREEN_ROW_COUNT = 50;
 
 interface MessageListProps extends ListedMessages {
   /** Null outside multi-select mode. */
@@ -56,10 +57,11 @@ export const MessageList = memo(function MessageList({
   const openMessageId = useAppSelector(state => state.selection.messageId);
   const folders = useActiveMail(mail => mail.folders);
   const [swipedId, setSwipedId] = useState<string | null>(null);
-  const [isLoaded, setIsLoaded] = useState(false);
-  // The other rows follow once FlashList can estimate their height from these.
-  const initialRowCount =
-    (scrollProps.initialScrollIndex ?? 0) + FIRST_SCREEN_ROW_COUNT;
+  const [renderQueue] = useState(() => new RenderQueue());
+  const { hasFirstScreen, listProps } = useInitialRows(
+    messages,
+    scrollProps.initialScrollIndex ?? 0,
+  );
 
   const handleSwipedChange = useCallback((id: string, isSwiped: boolean) => {
     setSwipedId(previousId => {
@@ -72,7 +74,8 @@ export const MessageList = memo(function MessageList({
     <DeferredListItem
       index={index}
       searchQuery={searchQuery}
-      startsAsSkeleton={isLoaded}
+      startsAsSkeleton={hasFirstScreen}
+      renderQueue={renderQueue}
       item={{
         ...getDayPosition(item, messages[index - 1], messages[index + 1]),
         message: item,
@@ -93,14 +96,13 @@ export const MessageList = memo(function MessageList({
   return (
     <VirtualList
       {...scrollProps}
-      data={isLoaded ? messages : messages.slice(0, initialRowCount)}
+      {...listProps}
       renderItem={renderItem}
       keyExtractor={getMessageId}
       drawDistance={DRAW_DISTANCE}
       maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
       refreshing={isRefreshing}
       onRefresh={startRefresh}
-      onLoad={() => setIsLoaded(true)}
       onScroll={() => setSwipedId(null)}
       onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
