@@ -111,6 +111,12 @@ export class AppDriver extends ScreenLocators {
     await expect(this.getHeading(this.t('unlock.title'))).toBeHidden();
   }
 
+  async switchMailbox(active: DevMailbox, target: DevMailbox): Promise<void> {
+    await this.getSwitcher(active).click();
+    await this.getButton(new RegExp(`^${target.name}`)).click();
+    await this.getSwitcher(target).waitFor();
+  }
+
   checkAccessibility(): Promise<void> {
     return checkAccessibility(this.page);
   }

@@ -6,6 +6,8 @@ import { ScreenLocators } from './screenLocators';
 
 const SWIPE_DISTANCE = 170;
 
+type SwipeDirection = 'left' | 'right';
+
 /** Steps through the mail panes that work in the stacked and the split layout. */
 export class MailScreens extends ScreenLocators {
   constructor(
@@ -46,15 +48,20 @@ export class MailScreens extends ScreenLocators {
     await this.getButton(/^Confirm as of/).click();
   }
 
-  async swipeRow(row: Locator, direction: 'left' | 'right'): Promise<void> {
+  async swipeRow(row: Locator, direction: SwipeDirection): Promise<void> {
+    await this.dragRow(row, direction);
+    await this.page.mouse.up();
+    await waitForAnimations(this.page);
+  }
+
+  /** Leaves the mouse button down. */
+  async dragRow(row: Locator, direction: SwipeDirection): Promise<void> {
     const { mouse } = this.page;
     await row.hover();
     const center = await this.getCenter(row);
     const distance = direction === 'left' ? -SWIPE_DISTANCE : SWIPE_DISTANCE;
     await mouse.down();
     await mouse.move(center.x + distance, center.y, { steps: 8 });
-    await mouse.up();
-    await waitForAnimations(this.page);
   }
 
   getCenter(locator: Locator): Promise<{ x: number; y: number }> {
