@@ -10,6 +10,7 @@ import { SECOND_MS } from '../constants/time';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from '../styles/Icon';
 import { Text } from '../styles/Text';
+import { Spinner } from './Spinner';
 
 const SHORT_DURATION_MS = 3.5 * SECOND_MS;
 const LONG_DURATION_MS = 8 * SECOND_MS;
@@ -21,6 +22,8 @@ const TOP_OFFSET = 64;
 interface ToastOptions {
   text: string;
   isError?: boolean;
+  /** Shows a spinner, and stays until it is hidden or replaced. */
+  isBusy?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
@@ -28,7 +31,7 @@ export function hideToast(): void {
   Toast.hide();
 }
 
-function ToastPill({ text, isError, action }: ToastOptions): ReactNode {
+function ToastPill({ text, isError, isBusy, action }: ToastOptions): ReactNode {
   useAnnouncement(text);
   const handleAction = (): void => {
     hideToast();
@@ -39,11 +42,15 @@ function ToastPill({ text, isError, action }: ToastOptions): ReactNode {
       role={isError ? 'alert' : 'status'}
       className="min-h-12 max-w-[92%] flex-row items-center gap-2 rounded-3xl bg-ink px-4"
     >
-      <Icon
-        name={isError ? 'alert-circle-outline' : 'check-circle-outline'}
-        size={20}
-        color="surface"
-      />
+      {isBusy ? (
+        <Spinner color="surface" />
+      ) : (
+        <Icon
+          name={isError ? 'alert-circle-outline' : 'check-circle-outline'}
+          size={20}
+          color="surface"
+        />
+      )}
       <Text weight="semibold" color="surface" className="shrink py-3">
         {text}
       </Text>
@@ -74,8 +81,20 @@ export function showToast(options: ToastOptions): void {
     props: options,
     // The library keeps a bottom toast above the keyboard only on iOS.
     position: Keyboard.isVisible() ? 'top' : 'bottom',
+    autoHide: !options.isBusy,
     visibilityTime: needsTime ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
+}
+
+/** Shows `text` with a spinner while `task` runs. */
+export async function runWithBusyToast(
+  text: string,
+  task: () => Promise<void>,
+): Promise<void> {
+  showToast({ text, isBusy: true });
+  // `task` can block the thread, so the toast must be painted first.
+  await new Promise(requestAnimationFrame);
+  await task().finally(hideToast);
 }
 
 export function ToastHost(): ReactNode {

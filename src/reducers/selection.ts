@@ -1,5 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { xor } from 'es-toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ListSource, MessageFilter } from '../models/selection';
 import { accountsSlice } from './accounts';
@@ -43,6 +42,13 @@ const INITIAL_STATE: SelectionState = {
   messageScrollOffset: 0,
 };
 
+function toggleId(ids: readonly string[], id: string): string[] {
+  const index = ids.indexOf(id);
+  return index < 0
+    ? ids.concat(id)
+    : ids.slice(0, index).concat(ids.slice(index + 1));
+}
+
 function showListFromTop(state: SelectionState): void {
   state.isListOpen = true;
   state.firstVisibleRowIndex = 0;
@@ -54,7 +60,7 @@ export const selectionSlice = createSlice({
   initialState: INITIAL_STATE,
   reducers: {
     folderCollapseToggled(state, { payload: folderId }: PayloadAction<string>) {
-      state.collapsedFolderIds = xor(state.collapsedFolderIds, [folderId]);
+      state.collapsedFolderIds = toggleId(state.collapsedFolderIds, folderId);
     },
     listOpened(state, { payload: list }: PayloadAction<ListSource>) {
       Object.assign(state, INITIAL_LIST_STATE, { list });
@@ -82,7 +88,9 @@ export const selectionSlice = createSlice({
       state.isListOpen = true;
     },
     messageCheckToggled(state, { payload: messageId }: PayloadAction<string>) {
-      state.checkedMessageIds = xor(state.checkedMessageIds ?? [], [messageId]);
+      // Reading thousands of ids through Immer's proxy is slow.
+      const checkedIds = current(state).checkedMessageIds ?? [];
+      state.checkedMessageIds = toggleId(checkedIds, messageId);
       state.isListOpen = true;
     },
     multiSelectEnded(state) {

@@ -20,12 +20,21 @@ export function FolderSheet({ onClose }: { onClose: () => void }): ReactNode {
   const account = useActiveAccount();
   const tree = useFolderTree(onClose);
   const rowLimit = useDeferredValue(Infinity, FIRST_SCREEN_ROW_COUNT);
+  const deferredIsEditing = useDeferredValue(tree.isEditing);
   return (
     <SheetLayout title={t('folders.allFolders')} text={account.displayName}>
       <View>
         <FolderTreeHeading {...tree} />
-        {tree.rows.slice(0, rowLimit).map(row => (
-          <FolderRow key={row.folder.id} {...row} />
+        {tree.rows.slice(0, rowLimit).map((row, index) => (
+          <FolderRow
+            key={row.folder.id}
+            {...row}
+            isEditing={
+              index < FIRST_SCREEN_ROW_COUNT
+                ? tree.isEditing
+                : deferredIsEditing
+            }
+          />
         ))}
         {tree.isEditing && <NewFolderRow onPress={tree.promptNewFolder} />}
       </View>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -53,7 +53,7 @@ function useActionTitle(action: PendingAction): string {
   }
 }
 
-export function PendingActionRow({
+export const PendingActionRow = memo(function PendingActionRow({
   action,
 }: {
   action: PendingAction;
@@ -120,4 +120,4 @@ export function PendingActionRow({
       </View>
     </View>
   );
-}
+});

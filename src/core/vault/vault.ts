@@ -148,14 +148,17 @@ export class Vault {
   }
 
   private async loadRowKeys(): Promise<Set<string>> {
-    this.rowKeys ??= new Set(await this.services.keyValueStore.getAllKeys());
+    this.rowKeys ??= new Set(
+      (await this.services.keyValueStore.getAllKeys()).filter(rowKey =>
+        rowKey.startsWith(this.rowPrefix),
+      ),
+    );
     return this.rowKeys;
   }
 
   private async listRowKeys(keyPrefix: string): Promise<string[]> {
-    const prefix = this.rowPrefix + keyPrefix;
     return [...(await this.loadRowKeys())].filter(rowKey =>
-      rowKey.startsWith(prefix),
+      rowKey.startsWith(keyPrefix, this.rowPrefix.length),
     );
   }
 

@@ -74,6 +74,7 @@ export const messages: typeof english = {
   moved_one: 'Nach „{{folderName}}“ verschoben',
   moved_other: '{{count, number}} Nachrichten nach „{{folderName}}“ verschoben',
   undo: 'Rückgängig',
+  updating: '{{count, number}} Nachrichten werden aktualisiert …',
   deletion: {
     offline: 'Zum endgültigen Löschen ist eine Verbindung nötig',
     notInTrash:
@@ -89,6 +90,7 @@ export const messages: typeof english = {
     unanswered_other:
       'Die Absender warten noch auf {{count, number}} Empfangsbekenntnisse. Nach dem Löschen können Sie diese nicht mehr abgeben.',
     confirm: 'Endgültig löschen',
+    busy: '{{count, number}} Nachrichten werden gelöscht …',
     done_one: 'Nachricht gelöscht',
     done_other: '{{count, number}} Nachrichten gelöscht',
   },

@@ -72,6 +72,7 @@ export const messages = {
   moved_one: 'Moved to {{folderName}}',
   moved_other: '{{count, number}} messages moved to {{folderName}}',
   undo: 'Undo',
+  updating: 'Updating {{count, number}} messages…',
   deletion: {
     offline: 'Deleting permanently requires a connection',
     notInTrash:
@@ -87,6 +88,7 @@ export const messages = {
     unanswered_other:
       'Senders are still waiting for your answer to {{count, number}} receipts. After deleting, you can no longer answer them.',
     confirm: 'Delete permanently',
+    busy: 'Deleting {{count, number}} messages…',
     done_one: 'Message deleted',
     done_other: '{{count, number}} messages deleted',
   },

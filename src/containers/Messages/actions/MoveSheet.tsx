@@ -5,7 +5,7 @@ import {
 } from '@siegelpost/contract';
 import { clsx } from 'clsx';
 import { compact } from 'es-toolkit';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
@@ -25,6 +25,8 @@ import { Text } from '../../../styles/Text';
 
 /** A sheet is not virtualized; the filter reaches the remaining folders. */
 const MAX_ROW_COUNT = 60;
+/** The other rows render in the background. */
+const FIRST_SCREEN_ROW_COUNT = 25;
 
 interface MoveTargetRowProps {
   node: FolderNode;
@@ -90,6 +92,7 @@ export function MoveSheet({
   const nodes = query
     ? searchFolderNodes(tree, query, folder => getFolderName(folder, t))
     : tree;
+  const rowLimit = useDeferredValue(MAX_ROW_COUNT, FIRST_SCREEN_ROW_COUNT);
   const hiddenCount = nodes.length - MAX_ROW_COUNT;
 
   return (
@@ -101,7 +104,7 @@ export function MoveSheet({
         onChangeText={setInput}
       />
       <Card>
-        {nodes.slice(0, MAX_ROW_COUNT).map(node => (
+        {nodes.slice(0, rowLimit).map(node => (
           <MoveTargetRow
             key={node.folder.id}
             node={node}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getFolderName } from '../../../components/mail/folderLabels';
 import { useSheets } from '../../../components/sheets/useSheets';
-import { showToast } from '../../../components/Toast';
+import { runWithBusyToast, showToast } from '../../../components/Toast';
 import { useActiveAccount } from '../../../hooks/useActiveAccount';
 import { useActiveMail } from '../../../hooks/useActiveMail';
 import { useErrorToast } from '../../../hooks/useErrorToast';
@@ -20,10 +20,14 @@ import {
   messagesDeselected,
   multiSelectEnded,
 } from '../../../reducers/selection';
+import type { AppThunk } from '../../../reducers/thunks';
 import type { MessageAction } from './ActionButton';
 import { getActionLabels } from './actionLabels';
 import { MoveSheet } from './MoveSheet';
 import { usePermanentDeletion } from './usePermanentDeletion';
+
+/** Fewer actions are stored too quickly to need an indicator. */
+const MIN_BULK_MESSAGE_COUNT = 200;
 
 type Messages = readonly MailMessage[];
 
@@ -50,12 +54,22 @@ export function useMessageActions(): GetMessageActions {
   return useMemo(() => {
     const labels = getActionLabels(t);
 
+    function saveActions(
+      count: number,
+      thunk: AppThunk<Promise<void>>,
+    ): Promise<void> {
+      const save = (): Promise<void> => dispatch(thunk);
+      return count < MIN_BULK_MESSAGE_COUNT
+        ? save()
+        : runWithBusyToast(t('messages.updating', { count }), save);
+    }
+
     async function undoMove(messages: Messages): Promise<void> {
       const moves = messages.map(({ id, folderId }) => ({
         messageId: id,
         folderId,
       }));
-      await dispatch(moveMessages(accountId, moves));
+      await saveActions(moves.length, moveMessages(accountId, moves));
     }
 
     function finishMove(messages: Messages, folderName: string): void {
@@ -86,18 +100,19 @@ export function useMessageActions(): GetMessageActions {
         messageId: id,
         folderId: target.id,
       }));
-      await dispatch(moveMessages(accountId, moves));
+      await saveActions(moves.length, moveMessages(accountId, moves));
       finishMove(movable, getFolderName(target, t));
     }
 
     async function moveToTrash(messages: Messages): Promise<void> {
-      await dispatch(trashMessages(accountId, getIds(messages)));
+      const ids = getIds(messages);
+      await saveActions(ids.length, trashMessages(accountId, ids));
       finishMove(messages, t('folders.names.trash'));
     }
 
     async function markRead(messages: Messages, read: boolean): Promise<void> {
       const ids = getIds(messages);
-      await dispatch(markMessagesRead(accountId, ids, read));
+      await saveActions(ids.length, markMessagesRead(accountId, ids, read));
       // An open message counts as read, so marking it unread closes it.
       dispatch(read ? multiSelectEnded() : messagesDeselected(ids));
     }

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSheets } from '../../../components/sheets/useSheets';
-import { showToast } from '../../../components/Toast';
+import { runWithBusyToast, showToast } from '../../../components/Toast';
 import { hasErrorCode } from '../../../core/api/errors';
 import { isOpenReceipt } from '../../../core/sync/messageIndex';
 import { useActiveAccount } from '../../../hooks/useActiveAccount';
@@ -11,6 +11,9 @@ import type { MailMessage } from '../../../models/mail';
 import { selectIsOffline } from '../../../reducers/connection';
 import { deleteMessages } from '../../../reducers/mail';
 import { messagesDeselected } from '../../../reducers/selection';
+
+/** Each deletion is a request; fewer are too quick to need an indicator. */
+const MIN_BULK_DELETION_COUNT = 5;
 
 type DeletePermanently = (messages: readonly MailMessage[]) => Promise<void>;
 
@@ -51,8 +54,15 @@ export function usePermanentDeletion(): DeletePermanently {
         return;
       }
       const ids = messages.map(({ id }) => id);
+      const deleteAll = (): Promise<void> =>
+        dispatch(deleteMessages(accountId, ids));
       try {
-        await dispatch(deleteMessages(accountId, ids));
+        await (count < MIN_BULK_DELETION_COUNT
+          ? deleteAll()
+          : runWithBusyToast(
+              t('messages.deletion.busy', { count }),
+              deleteAll,
+            ));
         dispatch(messagesDeselected(ids));
         showToast({ text: t('messages.deletion.done', { count }) });
       } catch (error) {
