@@ -72,8 +72,13 @@ export function DeferredListItem(props: DeferredListItemProps): ReactNode {
   return (
     <>
       <MessageListItem {...shownProps.item} />
-      {/* Dims the row, and takes the taps that would open the wrong message. */}
-      {isStale && <View className="absolute inset-0 bg-canvas opacity-60" />}
+      {/* Dims the row and takes its taps, since it is about to be replaced. */}
+      {isStale && (
+        <View
+          testID="stale-row-cover"
+          className="absolute inset-0 bg-canvas opacity-60"
+        />
+      )}
     </>
   );
 }
