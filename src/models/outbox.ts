@@ -1,6 +1,6 @@
 import type { Recipient } from '@siegelpost/contract';
 
-import type { DraftAttachment } from './attachments';
+import type { DraftAttachment, UploadProgress } from './attachments';
 
 export type DraftRecipient = Pick<
   Recipient,
@@ -64,9 +64,7 @@ export type SendError =
     };
 
 /** What the app is doing with an item. It cannot be edited meanwhile. */
-export type SendActivity =
-  | { phase: 'connecting' | 'posting' | 'settling' }
-  | { phase: 'uploading'; sentBytes: number; totalBytes: number };
+export type SendActivity = 'connecting' | 'uploading' | 'posting' | 'settling';
 
 /** `invalid` changes nothing; `unknown` lasts until the item is settled. */
 export type SendOutcome = 'sent' | 'not_sent' | 'unknown' | 'invalid';
@@ -95,6 +93,8 @@ export interface OutboxItem extends OutboxRecord {
   /** Unchanged since its creation, and so not on disk. */
   isPristine: boolean;
   activity: SendActivity | null;
+  /** Of the latest upload; current while `activity` is `uploading`. */
+  uploadProgress: UploadProgress | null;
   /** Files that are being sealed and are not in `attachments` yet. */
   pendingFileCount: number;
   /** Why the latest change is not on disk. */
@@ -140,7 +140,7 @@ export function getOutboxStatus(item: SendProgress): OutboxStatus {
     return 'sent';
   }
   if (item.activity) {
-    return item.activity.phase === 'settling' ? 'unknown' : 'sending';
+    return item.activity === 'settling' ? 'unknown' : 'sending';
   }
   if (item.state === 'sending') {
     return 'unknown';
@@ -153,7 +153,7 @@ export function isEditable({ state, activity }: SendProgress): boolean {
 }
 
 export function isCancellable({ activity }: SendProgress): boolean {
-  return activity?.phase === 'connecting' || activity?.phase === 'uploading';
+  return activity === 'connecting' || activity === 'uploading';
 }
 
 export function hasCourtRecipient({ recipients }: Draft): boolean {

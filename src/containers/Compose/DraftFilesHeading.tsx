@@ -13,7 +13,7 @@ import type { DraftAttachment } from '../../models/attachments';
 import { Text } from '../../styles/Text';
 import { useSendLimits } from './useSendLimits';
 
-/** Memoized, so that upload progress does not validate up to 1,000 files. */
+/** Memoized, because each render validates up to 1,000 files. */
 export const DraftFilesHeading = memo(function DraftFilesHeading({
   attachments,
 }: {

@@ -9,15 +9,16 @@ import { Spinner } from '../../components/Spinner';
 import { useActiveAccount } from '../../hooks/useActiveAccount';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormats } from '../../hooks/useFormats';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { UploadProgress } from '../../models/attachments';
 import { getOutboxStatus, isCancellable } from '../../models/outbox';
-import { cancelSend } from '../../reducers/outbox';
+import { cancelSend, selectOutboxItem } from '../../reducers/outbox';
 import { Text } from '../../styles/Text';
 import type { EditorItem } from './useEditorItem';
 
 interface ActivityLineProps {
   text: string;
-  progress?: { sentBytes: number; totalBytes: number };
+  progress?: UploadProgress | null;
 }
 
 function ActivityLine({ text, progress }: ActivityLineProps): ReactNode {
@@ -68,15 +69,18 @@ export function SendBar({
   const dispatch = useAppDispatch();
   const accountId = useActiveAccount().id;
   const { draftId, activity, pendingFileCount } = item;
+  const uploadProgress = useAppSelector(
+    state => selectOutboxItem(state, accountId, draftId)?.uploadProgress,
+  );
   const status = getOutboxStatus(item);
   const isAddingFiles = isPicking || pendingFileCount > 0;
 
-  if (activity && activity.phase !== 'settling') {
+  if (activity && activity !== 'settling') {
     return (
       <BottomBar>
         <ActivityLine
-          text={t(`compose.send.${activity.phase}`)}
-          progress={activity.phase === 'uploading' ? activity : undefined}
+          text={t(`compose.send.${activity}`)}
+          progress={activity === 'uploading' ? uploadProgress : null}
         />
         <Button
           variant="secondary"

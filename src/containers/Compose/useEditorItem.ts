@@ -6,13 +6,15 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { OutboxItem } from '../../models/outbox';
 import { selectOutboxItem } from '../../reducers/outbox';
 
-export type EditorItem = Omit<OutboxItem, 'draft' | 'updatedAt'>;
+const VOLATILE_FIELDS = ['draft', 'updatedAt', 'uploadProgress'] as const;
 
-/** The item without what a keystroke changes, so that only the fields render. */
+export type EditorItem = Omit<OutboxItem, (typeof VOLATILE_FIELDS)[number]>;
+
+/** Omits what typing and uploading change, so that neither renders the editor. */
 export function useEditorItem(draftId: string): EditorItem | undefined {
   const accountId = useActiveAccount().id;
   return useAppSelector(state => {
     const item = selectOutboxItem(state, accountId, draftId);
-    return item && omit(item, ['draft', 'updatedAt']);
+    return item && omit(item, VOLATILE_FIELDS);
   }, shallowEqual);
 }

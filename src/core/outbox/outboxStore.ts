@@ -35,6 +35,7 @@ function createItem(stored: StoredItem, isPristine: boolean): OutboxItem {
     ...stored,
     isPristine,
     activity: null,
+    uploadProgress: null,
     pendingFileCount: 0,
     saveFailure: null,
   };

@@ -79,7 +79,7 @@ export class SendAttempt {
   ): Promise<SendOutcome> {
     const { context, sync, store } = this.dependencies;
     const { id, draftId } = this.item;
-    store.updateItem(draftId, { activity: { phase: 'settling' } });
+    store.updateItem(draftId, { activity: 'settling' });
     let isSent: boolean;
     try {
       isSent =
@@ -105,7 +105,7 @@ export class SendAttempt {
     return this.dependencies.store.saveItem(this.item.draftId, {
       state: 'queued',
       error: { type: 'interrupted' },
-      activity: { phase: 'connecting' },
+      activity: 'connecting',
     });
   }
 
@@ -128,16 +128,14 @@ export class SendAttempt {
     const { draftId, attachments } = this.item;
     const uploads = await outgoingFiles.uploadFiles(attachments, {
       signal: this.signal,
-      onProgress: ({ sentBytes, totalBytes }) =>
-        store.updateItem(draftId, {
-          activity: { phase: 'uploading', sentBytes, totalBytes },
-        }),
+      onProgress: uploadProgress =>
+        store.updateItem(draftId, { activity: 'uploading', uploadProgress }),
     });
     throwIfCancelled(this.signal);
     await store.saveItem(draftId, {
       state: 'sending',
       error: null,
-      activity: { phase: 'posting' },
+      activity: 'posting',
     });
     return this.postMessage(createSendRequest(this.item, uploads));
   }

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { SEND_ROUTE, SETTLE_ROUTE } from '../../core/outbox/outboxFixture';
+import * as draftFields from '../../../src/containers/Compose/DraftFields';
+import {
+  SEND_ROUTE,
+  SETTLE_ROUTE,
+  UPLOAD_ROUTE,
+} from '../../core/outbox/outboxFixture';
 import { flushUpdates } from '../../support/renderApp';
 import {
   getButton,
@@ -230,4 +235,24 @@ describe('offline, with a message whose text is not cached', () => {
       screen.getByText(/Forwarding it requires a connection/),
     ).toBeOnTheScreen();
   });
+});
+
+test('the progress of an upload does not render the form', async () => {
+  const { server } = fakes;
+  const renderFields = jest.spyOn(draftFields, 'DraftFields');
+  const content = Buffer.alloc(100);
+  await renderDraft(fakes);
+  await addFiles(
+    fakes,
+    ['K1.pdf', 'K2.pdf'].map(fileName => ({ fileName, content })),
+  );
+  const releaseFirstUpload = server.holdRequests(UPLOAD_ROUTE, { times: 1 });
+  await sendMessage();
+  server.holdRequests(UPLOAD_ROUTE);
+  renderFields.mockClear();
+
+  await flushUpdates(releaseFirstUpload);
+
+  expect(screen.getByText('100 B of 200 B')).toBeOnTheScreen();
+  expect(renderFields).not.toHaveBeenCalled();
 });
