@@ -19,12 +19,13 @@ export function CardSegment({
   return (
     <View
       className={clsx(
-        'overflow-hidden border-line bg-surface',
-        isFirst ? 'rounded-t-2xl' : 'border-t',
+        'overflow-hidden bg-surface',
+        isFirst && 'rounded-t-2xl',
         isLast && 'rounded-b-2xl',
         className,
       )}
     >
+      {!isFirst && <View className="h-px bg-line" />}
       {children}
     </View>
   );
