@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -24,7 +24,11 @@ import { STATUS_STYLES } from './statusStyles';
 import { useDraftSummary } from './useDraftSummary';
 import { useSendErrorText } from './useSendErrorText';
 
-export function DraftRow({ item }: { item: OutboxItem }): ReactNode {
+export const DraftRow = memo(function DraftRow({
+  item,
+}: {
+  item: OutboxItem;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime, formatNumber } = useFormats();
   const { askConfirmation } = useSheets();
@@ -118,4 +122,4 @@ export function DraftRow({ item }: { item: OutboxItem }): ReactNode {
       )}
     </View>
   );
-}
+});
