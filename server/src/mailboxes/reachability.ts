@@ -8,6 +8,7 @@ import type { ServerContext } from '../context';
  */
 export function isReachable(context: ServerContext): RawBuilder<boolean> {
   const now = context.getCurrentTime();
+  // Without `offset 0`, the planner may hash the certificates of all mailboxes.
   return sql`(
     mailboxes.closed_at is null and exists (
       select from mailbox_certificates
@@ -17,6 +18,7 @@ export function isReachable(context: ServerContext): RawBuilder<boolean> {
         and certificates.not_before <= ${now}
         and certificates.not_after > ${now}
         and certificates.authority_key_id = any(${context.authorities.getKeyIds(now)})
+      offset 0
     )
   )`;
 }
