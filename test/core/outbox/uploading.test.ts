@@ -56,12 +56,11 @@ test('the item shows the progress of its upload', async () => {
   await sendUntilSecondPart();
 
   const [firstPart] = fixture.server.getRequests(UPLOAD_ROUTE);
-  expect(fixture.getItem()).toMatchObject({
-    activity: 'uploading',
-    uploadProgress: {
-      sentBytes: firstPart?.body?.length,
-      totalBytes: PLAN.content.length,
-    },
+  const { activity, uploadProgress } = fixture.getItem();
+  expect(activity).toBe('uploading');
+  expect(uploadProgress).toEqual({
+    sentBytes: firstPart?.body?.length,
+    totalBytes: PLAN.content.length,
   });
 });
 
