@@ -4,6 +4,10 @@ import { View } from 'react-native';
 
 import { CancelButton } from '../../components/sheets/CancelButton';
 import { SheetLayout } from '../../components/sheets/SheetLayout';
+import {
+  FIRST_SCREEN_ROW_COUNT,
+  useSheetRows,
+} from '../../components/sheets/useSheetRows';
 import { useActiveAccount } from '../../hooks/useActiveAccount';
 import { FolderRow } from './FolderRow';
 import { FolderTreeHeading } from './FolderTreeHeading';
@@ -11,21 +15,18 @@ import { LastUpdated } from './LastUpdated';
 import { NewFolderRow } from './NewFolderRow';
 import { useFolderTree } from './useFolderTree';
 
-/** A sheet is not virtualized; the other rows render in the background. */
-const FIRST_SCREEN_ROW_COUNT = 25;
-
 /** The whole folder tree, for which the rail has no room. */
 export function FolderSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const account = useActiveAccount();
   const tree = useFolderTree(onClose);
-  const rowLimit = useDeferredValue(Infinity, FIRST_SCREEN_ROW_COUNT);
+  const rows = useSheetRows(tree.rows);
   const deferredIsEditing = useDeferredValue(tree.isEditing);
   return (
     <SheetLayout title={t('folders.allFolders')} text={account.displayName}>
       <View>
         <FolderTreeHeading {...tree} />
-        {tree.rows.slice(0, rowLimit).map((row, index) => (
+        {rows.map((row, index) => (
           <FolderRow
             key={row.folder.id}
             {...row}

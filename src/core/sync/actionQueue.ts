@@ -69,9 +69,7 @@ export class ActionQueue {
 
   getBucketIds(): Set<number> {
     return new Set(
-      [...this.records.values()]
-        .filter(record => record.type === 'pending')
-        .flatMap(record => record.bucketId ?? []),
+      this.getPendingRecords().flatMap(record => record.bucketId ?? []),
     );
   }
 
@@ -90,10 +88,15 @@ export class ActionQueue {
         this.records.delete(id);
       }
     }
-    const records = [...this.records.values()];
-    this.actions = records
-      .filter(record => record.type === 'pending')
-      .map(record => record.action);
-    this.notices = records.filter(record => record.type !== 'pending');
+    this.actions = this.getPendingRecords().map(record => record.action);
+    this.notices = [...this.records.values()].filter(
+      record => record.type !== 'pending',
+    );
+  }
+
+  private getPendingRecords(): PendingRecord[] {
+    return [...this.records.values()].filter(
+      record => record.type === 'pending',
+    );
   }
 }

@@ -5,7 +5,7 @@ import {
 } from '@siegelpost/contract';
 import { clsx } from 'clsx';
 import { compact } from 'es-toolkit';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
@@ -15,6 +15,7 @@ import { FolderTitle } from '../../../components/mail/FolderTitle';
 import { SearchField } from '../../../components/SearchField';
 import { CancelButton } from '../../../components/sheets/CancelButton';
 import { SheetLayout } from '../../../components/sheets/SheetLayout';
+import { useSheetRows } from '../../../components/sheets/useSheetRows';
 import { searchFolderNodes } from '../../../core/mail/folderSearch';
 import {
   type FolderNode,
@@ -25,8 +26,6 @@ import { Text } from '../../../styles/Text';
 
 /** A sheet is not virtualized; the filter reaches the remaining folders. */
 const MAX_ROW_COUNT = 60;
-/** The other rows render in the background. */
-const FIRST_SCREEN_ROW_COUNT = 25;
 
 interface MoveTargetRowProps {
   node: FolderNode;
@@ -92,7 +91,7 @@ export function MoveSheet({
   const nodes = query
     ? searchFolderNodes(tree, query, folder => getFolderName(folder, t))
     : tree;
-  const rowLimit = useDeferredValue(MAX_ROW_COUNT, FIRST_SCREEN_ROW_COUNT);
+  const shownNodes = useSheetRows(nodes.slice(0, MAX_ROW_COUNT));
   const hiddenCount = nodes.length - MAX_ROW_COUNT;
 
   return (
@@ -104,7 +103,7 @@ export function MoveSheet({
         onChangeText={setInput}
       />
       <Card>
-        {nodes.slice(0, rowLimit).map(node => (
+        {shownNodes.map(node => (
           <MoveTargetRow
             key={node.folder.id}
             node={node}
