@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './dev/chromium';
+import { LANDSCAPE } from './e2e/support/viewports';
 
 // Workers inherit the id, so concurrent runs never share an output directory.
 process.env.E2E_RUN_ID ??= `run-${process.pid}`;
@@ -32,7 +33,7 @@ export default defineConfig({
     {
       name: 'tablet',
       grep: /Acceptance check|@tablet/,
-      use: { viewport: { width: 1194, height: 834 } },
+      use: { viewport: LANDSCAPE },
     },
   ],
 });

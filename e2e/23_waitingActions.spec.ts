@@ -1,3 +1,4 @@
+import { failRequests } from './support/failRequests';
 import { expect, test } from './support/test';
 
 test('Acceptance check 10: an offline move shows at once and reaches the server on reconnect', async ({
@@ -132,13 +133,7 @@ test('O4: a failing action can be discarded or retried while new mail arrives', 
   await court.sendMail([lawyer], { subject: 'Urteil' });
   await court.sendMail([lawyer], { subject: 'Ladung' });
   await app.start();
-  await page.route('**/trash', route =>
-    route.fulfill({
-      status: 503,
-      headers: { 'retry-after': '3600' },
-      json: { code: 'unavailable', message: 'Unavailable' },
-    }),
-  );
+  await failRequests(page, '**/trash');
   await mail.openFolder('Inbox');
   await mail.getButton('Select messages').click();
   await mail.getButton('Select all').click();

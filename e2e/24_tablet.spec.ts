@@ -1,7 +1,6 @@
 import { expect, test } from './support/test';
+import { LANDSCAPE, PORTRAIT } from './support/viewports';
 
-const LANDSCAPE = { width: 1194, height: 834 };
-const PORTRAIT = { width: 820, height: 1180 };
 const SPLIT_SCREEN = { width: 390, height: 834 };
 
 test.use({ viewport: LANDSCAPE });

@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test';
 import { range } from 'es-toolkit';
 
 import { expect, test } from './support/test';
+import { LANDSCAPE, PORTRAIT } from './support/viewports';
 
 /** FlashList reports a row as visible only after this time. */
 const MIN_VIEW_TIME_MS = 250;
@@ -70,7 +71,7 @@ test('search results keep their scroll position when the layout changes', async 
   await mail.openMessage('Urteil Akte 20');
   await page.waitForTimeout(MIN_VIEW_TIME_MS);
 
-  await page.setViewportSize({ width: 1194, height: 834 });
+  await page.setViewportSize(LANDSCAPE);
 
   await expect(mail.getButton(/Akte 20, .*selected$/)).toBeInViewport();
 });
@@ -87,7 +88,7 @@ test('rotating a tablet after a jump keeps the same rows in view', async ({
     ...getMailFields(index),
     requestAck: index < 60,
   }));
-  await page.setViewportSize({ width: 1194, height: 834 });
+  await page.setViewportSize(LANDSCAPE);
   await app.start();
   await mail.getRow('Urteil Akte 118').hover();
   const rows = mail.getButton(/ Akte \d+, /);
@@ -97,7 +98,7 @@ test('rotating a tablet after a jump keeps the same rows in view', async ({
   await page.waitForTimeout(2 * MIN_VIEW_TIME_MS);
   const [firstNumber] = await listVisibleNumbers(rows);
 
-  await page.setViewportSize({ width: 820, height: 1180 });
+  await page.setViewportSize(PORTRAIT);
 
   await mail.getButton(/^All folders/).waitFor();
   await page.waitForTimeout(MIN_VIEW_TIME_MS);
@@ -125,7 +126,7 @@ test('rows as tall as with large text keep their position when the layout change
   await mail.getRow('Urteil Akte 78').waitFor();
   await page.waitForTimeout(2 * MIN_VIEW_TIME_MS);
 
-  await page.setViewportSize({ width: 1194, height: 834 });
+  await page.setViewportSize(LANDSCAPE);
 
   await mail.getHeading('No message selected').waitFor();
   await page.waitForTimeout(2 * MIN_VIEW_TIME_MS);
