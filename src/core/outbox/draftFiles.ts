@@ -103,8 +103,10 @@ export class DraftFiles {
     draftId: string,
     files: readonly IncomingFile[],
   ): Promise<AttachResult> {
+    const initialFiles = this.store.findItem(draftId)?.attachments ?? [];
+    const initialIds = new Set(initialFiles.map(({ id }) => id));
     const { acceptedFiles, rejectedFiles } = partitionByLimits(
-      this.store.findItem(draftId)?.attachments ?? [],
+      initialFiles,
       files,
       this.session.getSnapshot().limits,
     );
@@ -126,7 +128,10 @@ export class DraftFiles {
         return { rejectedFiles: [], conflicts: [] };
       }
       const appended = appendAttachments(item.attachments, sealedFiles);
-      conflicts.push(...appended.conflicts);
+      // A file of an earlier batch must not be offered for replacement.
+      conflicts.push(
+        ...appended.conflicts.filter(each => initialIds.has(each.existingId)),
+      );
       await this.saveAttachments(draftId, appended.attachments);
     }
     return { rejectedFiles, conflicts };

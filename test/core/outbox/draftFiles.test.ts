@@ -132,6 +132,13 @@ describe('a name that is already in the draft', () => {
     ]);
   });
 
+  test('does not conflict with a file of the same pick, however large', async () => {
+    const { conflicts } = await attachNames(...range(51).map(() => 'A.pdf'));
+
+    expect(conflicts).toEqual([]);
+    expect(fixture.getItem().attachments.at(-1)?.fileName).toBe('A_51.pdf');
+  });
+
   test('takes the position and name of the file that it replaces', async () => {
     await attachNames('A.pdf', 'B.pdf');
     const { conflicts } = await attachNames('A.pdf');
